@@ -1,0 +1,26 @@
+from pathlib import Path
+
+from dev.fakes import DirectoryStorage, FakeReceiptVerifier, InProcessJobQueue
+from pairakeet.database import Database
+from pairakeet.integrations.mail import Mailer
+from pairakeet.integrations.push import PushSender
+from pairakeet.jobs.base import JobContext
+from pairakeet.services import Services
+from pairakeet.settings import Settings
+
+
+def create_dev_services(
+    settings: Settings,
+    database: Database,
+    mailer: Mailer,
+    push_sender: PushSender,
+    storage_directory: Path,
+) -> Services:
+    file_storage = DirectoryStorage(storage_directory)
+    return Services(
+        database=database,
+        mailer=mailer,
+        file_storage=file_storage,
+        job_queue=InProcessJobQueue(JobContext(database, file_storage, push_sender)),
+        receipt_verifier=FakeReceiptVerifier(),
+    )

@@ -1,0 +1,53 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+from pydantic.alias_generators import to_camel
+
+from pairakeet.auth.router import router as auth_router
+from pairakeet.billing.router import router as billing_router
+from pairakeet.error_handlers import add_error_handlers
+from pairakeet.errors import ErrorResponse
+from pairakeet.health.router import router as health_router
+from pairakeet.services import Services
+from pairakeet.settings import Settings
+from pairakeet.sync.router import router as sync_router
+from pairakeet.users.router import router as users_router
+
+ROUTERS = [
+    sync_router,
+    auth_router,
+    billing_router,
+    health_router,
+    users_router,
+]
+
+
+@asynccontextmanager
+async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    services: Services = app.state.services
+    yield
+    await services.database.engine.dispose()
+
+
+def create_api() -> FastAPI:
+    """Return the routes without services, which is enough to describe them in OpenAPI."""
+    app = FastAPI(
+        title="Pairakeet",
+        version="1.0.0",
+        lifespan=manage_lifespan,
+        openapi_url=None,
+        generate_unique_id_function=lambda route: to_camel(route.name),
+        responses={"default": {"model": ErrorResponse, "description": "A refusal or a failure"}},
+    )
+    for router in ROUTERS:
+        app.include_router(router)
+    add_error_handlers(app)
+    return app
+
+
+def create_app(settings: Settings, services: Services) -> FastAPI:
+    app = create_api()
+    app.state.settings = settings
+    app.state.services = services
+    return app

@@ -1,0 +1,12 @@
+from datetime import UTC, date, datetime
+from zoneinfo import ZoneInfo
+
+
+def get_now() -> datetime:
+    """Return the current time in whole milliseconds, the precision that the app keeps."""
+    now = datetime.now(UTC)
+    return now.replace(microsecond=now.microsecond // 1000 * 1000)
+
+
+def get_local_date(time_zone: str) -> date:
+    return get_now().astimezone(ZoneInfo(time_zone)).date()

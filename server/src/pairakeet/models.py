@@ -1,0 +1,10 @@
+"""Imports every model, so that `metadata` describes the whole database."""
+
+import pairakeet.auth.models
+import pairakeet.billing.models
+import pairakeet.rate_limits
+import pairakeet.sync.models
+import pairakeet.users.models
+from pairakeet.database import Base
+
+metadata = Base.metadata

@@ -1,0 +1,18 @@
+from dataclasses import dataclass
+
+from pairakeet.database import Database
+from pairakeet.integrations.mail import Mailer
+from pairakeet.integrations.receipts import ReceiptVerifier
+from pairakeet.integrations.storage import FileStorage
+from pairakeet.jobs.base import JobQueue
+
+
+@dataclass
+class Services:
+    """Everything that differs between production, development and tests."""
+
+    database: Database
+    mailer: Mailer
+    file_storage: FileStorage
+    job_queue: JobQueue
+    receipt_verifier: ReceiptVerifier

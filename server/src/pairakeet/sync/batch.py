@@ -1,0 +1,102 @@
+"""The rows that one request's operations touch, loaded with a fixed number of statements."""
+
+from collections import Counter
+from collections.abc import Sequence
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import Uuid, any_, func, literal, select, union_all
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from pairakeet.billing.schemas import PlanLimits
+from pairakeet.sync.journeys import load_journeys
+from pairakeet.sync.models import (
+    Journey,
+    LessonProgress,
+    Phrase,
+    PhraseTombstone,
+    PracticeSession,
+    Review,
+    SyncedRow,
+)
+from pairakeet.sync.schemas import CreateReview, EntityOperation, Operation
+from pairakeet.users.models import User
+
+
+@dataclass
+class Batch:
+    session: AsyncSession
+    user: User
+    device_id: UUID
+    limits: PlanLimits
+    journeys: dict[UUID, Journey]
+    phrases: dict[UUID, Phrase]
+    deleted_phrase_ids: set[UUID]
+    phrase_counts: Counter[UUID]
+    """By journey id; counted only when the plan limits phrases."""
+    owner_ids: dict[UUID, UUID]
+    """The user id behind each entity id that already exists, in any account."""
+
+    def mark_changed(self, row: SyncedRow) -> None:
+        """Make every device pull `row` again."""
+        self.user.sync_version += 1
+        row.sync_version = self.user.sync_version
+
+    def add_row(self, row: SyncedRow) -> None:
+        row.user_id = self.user.id
+        self.owner_ids[row.id] = self.user.id
+        self.mark_changed(row)
+        self.session.add(row)
+
+
+async def load_batch(
+    session: AsyncSession,
+    user: User,
+    device_id: UUID,
+    limits: PlanLimits,
+    operations: Sequence[Operation],
+) -> Batch:
+    ids = [each.entity_id for each in operations if isinstance(each, EntityOperation)]
+    ids += [each.fields.phrase_id for each in operations if isinstance(each, CreateReview)]
+    any_id = any_(literal(ids, ARRAY(Uuid)))
+
+    phrases = await session.scalars(
+        select(Phrase).where(Phrase.id == any_id, Phrase.user_id == user.id)
+    )
+    deleted_phrase_ids = await session.scalars(
+        select(PhraseTombstone.id).where(
+            PhraseTombstone.id == any_id, PhraseTombstone.user_id == user.id
+        )
+    )
+    owners = await session.execute(
+        union_all(
+            select(Review.id, Phrase.user_id).join(Phrase).where(Review.id == any_id),
+            *(
+                select(model.id, model.user_id).where(model.id == any_id)
+                for model in (Journey, Phrase, PhraseTombstone, PracticeSession, LessonProgress)
+            ),
+        )
+    )
+    return Batch(
+        session=session,
+        user=user,
+        device_id=device_id,
+        limits=limits,
+        journeys=await load_journeys(session, user.id),
+        phrases={phrase.id: phrase for phrase in phrases},
+        deleted_phrase_ids=set(deleted_phrase_ids),
+        phrase_counts=await _count_phrases(session, user.id, limits),
+        owner_ids=dict(owners.all()),
+    )
+
+
+async def _count_phrases(session: AsyncSession, user_id: UUID, limits: PlanLimits) -> Counter[UUID]:
+    if limits.phrases_per_journey is None:
+        return Counter()
+    counts = await session.execute(
+        select(Phrase.journey_id, func.count())
+        .where(Phrase.user_id == user_id)
+        .group_by(Phrase.journey_id)
+    )
+    return Counter(dict(counts.all()))

@@ -1,0 +1,100 @@
+import secrets
+
+import httpx
+import pytest
+
+from dev.databases import create_temporary_database
+from dev.fakes import OutboxMailer, OutboxPushSender
+from dev.services import create_dev_services
+from pairakeet.app import create_app
+from pairakeet.auth.sessions import issue_token
+from pairakeet.billing.service import grant_premium
+from pairakeet.database import Database
+from pairakeet.migrate import migrate_database
+from pairakeet.models import metadata
+from pairakeet.settings import Settings
+from pairakeet.users.models import User
+from tests.accounts import Account
+
+
+@pytest.fixture(scope="session")
+async def database():
+    with create_temporary_database() as database_url:
+        migrate_database(database_url)
+        database = Database(database_url, pool_size=5)
+        yield database
+        await database.engine.dispose()
+
+
+@pytest.fixture
+def settings(database):
+    return Settings(database_url=database.url, secret_key=secrets.token_hex(32))
+
+
+@pytest.fixture
+def mailer():
+    return OutboxMailer()
+
+
+@pytest.fixture
+def push_sender():
+    return OutboxPushSender()
+
+
+@pytest.fixture
+def storage_directory(tmp_path):
+    return tmp_path / "files"
+
+
+@pytest.fixture
+async def services(settings, database, mailer, push_sender, storage_directory):
+    """The app's services, on empty tables. A test may replace any of them."""
+    async with database.engine.begin() as connection:
+        for table in reversed(metadata.sorted_tables):
+            await connection.execute(table.delete())
+    return create_dev_services(settings, database, mailer, push_sender, storage_directory)
+
+
+@pytest.fixture
+def app(settings, services):
+    return create_app(settings, services)
+
+
+@pytest.fixture
+def create_client(app):
+    def create(token=None):
+        return httpx.AsyncClient(
+            transport=httpx.ASGITransport(app),
+            base_url="http://server",
+            headers={"Authorization": f"Bearer {token}"} if token else {},
+        )
+
+    return create
+
+
+@pytest.fixture
+def client(create_client):
+    """A client without a token."""
+    return create_client()
+
+
+@pytest.fixture
+def create_account(database, settings, create_client):
+    async def create(*, is_premium=False, **user_fields):
+        defaults = {"email": f"{secrets.token_hex(6)}@example.com", "display_name": "Sam"}
+        user = User(**defaults | user_fields)
+        async with database.create_session.begin() as session:
+            session.add(user)
+            await session.flush()
+            token = await issue_token(session, settings, user.id)
+            if is_premium:
+                await grant_premium(session, user.id, expires_at=None)
+        return Account(user, token, create_client(token))
+
+    return create
+
+
+@pytest.fixture
+async def account(create_account):
+    """A signed-in user on the free plan."""
+    return await create_account()
