@@ -1,0 +1,13 @@
+export * from './documents';
+export * from './entitlement';
+export * from './journeys';
+export * from './lessonProgress';
+export { getToday, type LocalStore, type Reader } from './localStore';
+export type { TableName } from './migrations';
+export * from './openLocalStore';
+export type { JourneyChanges, PhraseChanges } from './operations';
+export * from './phraseQueries';
+export * from './phrases';
+export * from './progress';
+export * from './sessions';
+export type { DatabaseFiles } from './sqlDatabase';
