@@ -9,6 +9,11 @@ from pairakeet.billing.router import router as billing_router
 from pairakeet.error_handlers import add_error_handlers
 from pairakeet.errors import ErrorResponse
 from pairakeet.health.router import router as health_router
+from pairakeet.partner.item_router import router as item_router
+from pairakeet.partner.link_router import router as link_router
+from pairakeet.realtime.hub import EventHub
+from pairakeet.realtime.router import router as realtime_router
+from pairakeet.recordings.router import router as recordings_router
 from pairakeet.services import Services
 from pairakeet.settings import Settings
 from pairakeet.sync.router import router as sync_router
@@ -19,6 +24,10 @@ ROUTERS = [
     auth_router,
     billing_router,
     health_router,
+    item_router,
+    link_router,
+    realtime_router,
+    recordings_router,
     users_router,
 ]
 
@@ -26,7 +35,8 @@ ROUTERS = [
 @asynccontextmanager
 async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     services: Services = app.state.services
-    yield
+    async with app.state.event_hub.run():
+        yield
     await services.database.engine.dispose()
 
 
@@ -50,4 +60,5 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     app = create_api()
     app.state.settings = settings
     app.state.services = services
+    app.state.event_hub = EventHub(services.database.url)
     return app

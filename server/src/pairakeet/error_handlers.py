@@ -8,6 +8,7 @@ from sqlalchemy import exc as database_errors
 from starlette.exceptions import HTTPException
 
 from pairakeet.errors import ApiError, ErrorCode, ErrorResponse
+from pairakeet.integrations.storage import StorageError
 
 logger = structlog.get_logger()
 
@@ -45,6 +46,12 @@ def add_error_handlers(app: FastAPI) -> None:
     async def handle_database_outage(_: Request, error: Exception) -> Response:
         logger.error("database_unavailable", exc_info=error)
         message = "The database is unavailable"
+        return create_error_response(ApiError(503, ErrorCode.SERVICE_UNAVAILABLE, message))
+
+    @app.exception_handler(StorageError)
+    async def handle_storage_outage(_: Request, error: StorageError) -> Response:
+        logger.error("file_storage_unavailable", exc_info=error)
+        message = "The file store is unavailable"
         return create_error_response(ApiError(503, ErrorCode.SERVICE_UNAVAILABLE, message))
 
     @app.exception_handler(Exception)

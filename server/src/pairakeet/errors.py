@@ -30,6 +30,14 @@ class ErrorCode(StrEnum):
     RECEIPT_INVALID = auto()
     RECEIPT_IN_USE = auto()
 
+    INVITE_INVALID = auto()
+    OWN_INVITE = auto()
+    ALREADY_LINKED = auto()
+    NOT_LINKED = auto()
+    ALREADY_ANSWERED = auto()
+    AUDIO_INVALID = auto()
+    AUDIO_TOO_LONG = auto()
+
 
 class ErrorResponse(CamelModel):
     code: ErrorCode

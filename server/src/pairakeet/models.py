@@ -2,7 +2,9 @@
 
 import pairakeet.auth.models
 import pairakeet.billing.models
+import pairakeet.partner.models
 import pairakeet.rate_limits
+import pairakeet.recordings.models
 import pairakeet.sync.models
 import pairakeet.users.models
 from pairakeet.database import Base

@@ -11,6 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from pairakeet.auth.models import AuthSession
 from pairakeet.clock import get_now
 from pairakeet.errors import ApiError, ErrorCode
+from pairakeet.realtime.events import Event, EventType, publish_event
 from pairakeet.settings import Settings
 from pairakeet.users.models import User
 from pairakeet.users.service import is_account_deleted
@@ -68,6 +69,8 @@ async def authenticate_token(session: AsyncSession, settings: Settings, token: s
 
 async def revoke_session(session: AsyncSession, caller: Caller) -> None:
     await session.execute(delete(AuthSession).where(AuthSession.id == caller.auth_session_id))
+    event = Event(type=EventType.SESSION_REVOKED)
+    await publish_event(session, caller.user.id, event, caller.auth_session_id)
 
 
 async def set_push_token(

@@ -11,13 +11,22 @@ from pairakeet.billing.schemas import Entitlement
 from pairakeet.clock import get_now
 from pairakeet.errors import ApiError, ErrorCode
 from pairakeet.integrations.receipts import Purchase
+from pairakeet.partner.queries import publish_to_couple, select_partner_id
+from pairakeet.realtime.events import EventType
 
 FREE_ENTITLEMENT = Entitlement(tier="free", source="own", expires_at=None, limits=FREE_LIMITS)
 
 # Every sync runs this statement, so it is built once.
-SELECT_ACTIVE_PREMIUM = select(OwnEntitlement.user_id, OwnEntitlement.expires_at).where(
-    OwnEntitlement.user_id == bindparam("user_id"),
-    or_(OwnEntitlement.expires_at.is_(None), OwnEntitlement.expires_at > bindparam("now")),
+SELECT_ACTIVE_PREMIUM = (
+    select(OwnEntitlement.user_id, OwnEntitlement.expires_at)
+    .where(
+        OwnEntitlement.user_id.in_(
+            [bindparam("user_id"), select_partner_id(bindparam("user_id")).scalar_subquery()]
+        ),
+        or_(OwnEntitlement.expires_at.is_(None), OwnEntitlement.expires_at > bindparam("now")),
+    )
+    # The user's own premium comes before their partner's.
+    .order_by(OwnEntitlement.user_id != bindparam("user_id"))
 )
 
 
@@ -43,10 +52,12 @@ async def grant_premium(session: AsyncSession, user_id: UUID, expires_at: dateti
             index_elements=[OwnEntitlement.user_id], set_={"expires_at": expires_at}
         )
     )
+    await publish_to_couple(session, user_id, EventType.ENTITLEMENT_CHANGED)
 
 
 async def revoke_premium(session: AsyncSession, user_id: UUID) -> None:
     await session.execute(delete(OwnEntitlement).where(OwnEntitlement.user_id == user_id))
+    await publish_to_couple(session, user_id, EventType.ENTITLEMENT_CHANGED)
 
 
 async def redeem_purchase(session: AsyncSession, user_id: UUID, purchase: Purchase) -> None:

@@ -10,5 +10,10 @@ class PushMessage(CamelModel):
     data: dict[str, str]
 
 
+class PushError(Exception):
+    """The message was not accepted for delivery."""
+
+
 class PushSender(Protocol):
-    async def send_push(self, message: PushMessage) -> None: ...
+    async def send_push(self, message: PushMessage) -> None:
+        """Raise `PushError` on failure."""

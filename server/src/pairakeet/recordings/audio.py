@@ -58,9 +58,7 @@ def encode_wav(audio: DecodedAudio) -> bytes:
 
 
 def encode_mp3(audio: DecodedAudio) -> bytes:
-    frame = av.AudioFrame(
-        format="s16", layout="mono", samples=len(audio.pcm) // BYTES_PER_SAMPLE
-    )
+    frame = av.AudioFrame(format="s16", layout="mono", samples=len(audio.pcm) // BYTES_PER_SAMPLE)
     frame.planes[0].update(audio.pcm)
     frame.sample_rate = audio.sample_rate
     output = io.BytesIO()
@@ -74,9 +72,7 @@ def encode_mp3(audio: DecodedAudio) -> bytes:
 
 def _decode_pcm(data: bytes, sample_rate: int) -> bytes:
     max_pcm_bytes = (
-        (MAX_AUDIO_SECONDS + DURATION_TOLERANCE_SECONDS)
-        * sample_rate
-        * BYTES_PER_SAMPLE
+        (MAX_AUDIO_SECONDS + DURATION_TOLERANCE_SECONDS) * sample_rate * BYTES_PER_SAMPLE
     )
     resampler = av.AudioResampler(format="s16", layout="mono", rate=sample_rate)
     pcm = bytearray()
@@ -96,6 +92,4 @@ def _decode_pcm(data: bytes, sample_rate: int) -> bytes:
 
 def _join_samples(frames: list[av.AudioFrame]) -> bytes:
     # A plane is padded for alignment, so only its first `samples` values are audio.
-    return b"".join(
-        bytes(frame.planes[0])[: frame.samples * BYTES_PER_SAMPLE] for frame in frames
-    )
+    return b"".join(bytes(frame.planes[0])[: frame.samples * BYTES_PER_SAMPLE] for frame in frames)

@@ -1,0 +1,79 @@
+"""Everything that the server stores for one user, as one JSON document."""
+
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from pairakeet.billing.schemas import Entitlement
+from pairakeet.billing.service import get_entitlement
+from pairakeet.clock import get_now
+from pairakeet.partner.links import get_link_state
+from pairakeet.partner.mailboxes import is_in_mailbox
+from pairakeet.partner.models import PartnerItem
+from pairakeet.partner.schemas import Item, LinkInfo, Mailbox
+from pairakeet.schemas import CamelModel, Timestamp
+from pairakeet.sync.entities import (
+    ReviewFields,
+    SyncedJourney,
+    SyncedLessonProgress,
+    SyncedPhrase,
+    SyncedSession,
+)
+from pairakeet.sync.models import (
+    Journey,
+    LessonProgress,
+    Phrase,
+    PracticeSession,
+    Review,
+    SyncedRow,
+)
+from pairakeet.users.models import User
+from pairakeet.users.schemas import UserProfile
+
+
+class AccountExport(CamelModel):
+    exported_at: Timestamp
+    profile: UserProfile
+    entitlement: Entitlement
+    link: LinkInfo | None
+    journeys: list[SyncedJourney]
+    phrases: list[SyncedPhrase]
+    reviews: list[ReviewFields]
+    sessions: list[SyncedSession]
+    lesson_progress: list[SyncedLessonProgress]
+    received_items: list[Item]
+    sent_items: list[Item]
+
+
+async def build_account_export(session: AsyncSession, user: User) -> AccountExport:
+    reviews = await session.scalars(
+        select(Review).join(Phrase).where(Phrase.user_id == user.id).order_by(Review.reviewed_at)
+    )
+    return AccountExport.model_validate(
+        {
+            "exported_at": get_now(),
+            "profile": user,
+            "entitlement": await get_entitlement(session, user.id),
+            "link": (await get_link_state(session, user)).link,
+            "journeys": await _list_rows(session, Journey, user.id),
+            "phrases": await _list_rows(session, Phrase, user.id),
+            "reviews": list(reviews),
+            "sessions": await _list_rows(session, PracticeSession, user.id),
+            "lesson_progress": await _list_rows(session, LessonProgress, user.id),
+            "received_items": await _list_items(session, user.id, "inbox"),
+            "sent_items": await _list_items(session, user.id, "sent"),
+        }
+    )
+
+
+async def _list_rows(
+    session: AsyncSession, model: type[SyncedRow], user_id: UUID
+) -> list[SyncedRow]:
+    statement = select(model).where(model.user_id == user_id).order_by(model.sync_version)
+    return list(await session.scalars(statement))
+
+
+async def _list_items(session: AsyncSession, user_id: UUID, mailbox: Mailbox) -> list[PartnerItem]:
+    statement = select(PartnerItem).where(is_in_mailbox(user_id, mailbox))
+    return list(await session.scalars(statement.order_by(PartnerItem.created_at)))
