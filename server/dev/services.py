@@ -1,6 +1,7 @@
 from pathlib import Path
 
 from dev.fakes import DirectoryStorage, FakeReceiptVerifier, InProcessJobQueue
+from pairakeet.auth.rendering import TemplateRenderer
 from pairakeet.database import Database
 from pairakeet.integrations.mail import Mailer
 from pairakeet.integrations.push import PushSender
@@ -20,6 +21,7 @@ def create_dev_services(
     return Services(
         database=database,
         mailer=mailer,
+        renderer=TemplateRenderer(),
         file_storage=file_storage,
         job_queue=InProcessJobQueue(JobContext(database, file_storage, push_sender)),
         receipt_verifier=FakeReceiptVerifier(),

@@ -2,13 +2,16 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
+from fastapi.staticfiles import StaticFiles
 from pydantic.alias_generators import to_camel
 
 from pairakeet.auth.router import router as auth_router
+from pairakeet.auth.sign_in_router import router as sign_in_router
 from pairakeet.billing.router import router as billing_router
 from pairakeet.error_handlers import add_error_handlers
 from pairakeet.errors import ErrorResponse
 from pairakeet.health.router import router as health_router
+from pairakeet.middleware import BodyLimitMiddleware, RequestLogMiddleware
 from pairakeet.partner.item_router import router as item_router
 from pairakeet.partner.link_router import router as link_router
 from pairakeet.realtime.hub import EventHub
@@ -22,6 +25,7 @@ from pairakeet.users.router import router as users_router
 ROUTERS = [
     sync_router,
     auth_router,
+    sign_in_router,
     billing_router,
     health_router,
     item_router,
@@ -52,7 +56,10 @@ def create_api() -> FastAPI:
     )
     for router in ROUTERS:
         app.include_router(router)
+    app.mount("/auth/static", StaticFiles(packages=[("pairakeet.auth", "static")]))
     add_error_handlers(app)
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(RequestLogMiddleware)
     return app
 
 

@@ -7,6 +7,7 @@ from fastapi.responses import JSONResponse
 from sqlalchemy import exc as database_errors
 from starlette.exceptions import HTTPException
 
+from pairakeet.auth.sign_in_page import InvalidSignInLinkError
 from pairakeet.errors import ApiError, ErrorCode, ErrorResponse
 from pairakeet.integrations.storage import StorageError
 
@@ -28,6 +29,10 @@ def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(_: Request, error: ApiError) -> Response:
         return create_error_response(error)
+
+    @app.exception_handler(InvalidSignInLinkError)
+    async def handle_invalid_sign_in_link(_: Request, error: InvalidSignInLinkError) -> Response:
+        return error.response
 
     @app.exception_handler(RequestValidationError)
     async def handle_invalid_request(_: Request, error: RequestValidationError) -> Response:

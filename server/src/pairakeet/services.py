@@ -1,5 +1,6 @@
 from dataclasses import dataclass
 
+from pairakeet.auth.rendering import TemplateRenderer
 from pairakeet.database import Database
 from pairakeet.integrations.mail import Mailer
 from pairakeet.integrations.receipts import ReceiptVerifier
@@ -13,6 +14,7 @@ class Services:
 
     database: Database
     mailer: Mailer
+    renderer: TemplateRenderer
     file_storage: FileStorage
     job_queue: JobQueue
     receipt_verifier: ReceiptVerifier
