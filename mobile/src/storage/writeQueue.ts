@@ -36,11 +36,7 @@ export async function commitOperations(
     await replaceRows(transaction, table, changedRows);
   }
 
-  await transaction.modify(
-    'confirmedRows',
-    'INSERT OR IGNORE INTO confirmedRows SELECT value ->> 0, value ->> 1 FROM json_each(?)',
-    [JSON.stringify([...originalRows])],
-  );
+  await insertConfirmedRows(transaction, [...originalRows]);
   const queueEntries = operations.map((operation) => {
     const rowId = getRowId(operation);
     const queuedOperation: QueuedOperation = {
@@ -89,4 +85,51 @@ async function selectOperations(
     [parameter],
   );
   return records.map((record) => JSON.parse(record.operation));
+}
+
+export function dequeueOperations(
+  transaction: Transaction,
+  operations: QueuedOperation[],
+): Promise<void> {
+  const sql = `DELETE FROM syncOperations WHERE operationId IN ${JSON_LIST}`;
+  const operationIds = operations.map((operation) => operation.operationId);
+  return transaction.modify('syncOperations', sql, [JSON.stringify(operationIds)]);
+}
+
+export async function getConfirmedRows(
+  reader: Reader,
+  ids: string[],
+): Promise<Map<string, SyncedRow | null>> {
+  if (ids.length === 0) return new Map();
+  const records = await reader.getAll<{ id: string; row: string | null }>(
+    `SELECT id, row FROM confirmedRows WHERE id IN ${JSON_LIST}`,
+    [JSON.stringify(ids)],
+  );
+  return new Map(records.map(({ id, row }) => [id, row === null ? null : JSON.parse(row)]));
+}
+
+/** Stores the entries of `confirmedRows` that are in `queuedRowIds`, and removes the others. */
+export async function saveConfirmedRows(
+  transaction: Transaction,
+  confirmedRows: Map<string, SyncedRow | null>,
+  queuedRowIds: Set<string>,
+): Promise<void> {
+  await transaction.modify('confirmedRows', `DELETE FROM confirmedRows WHERE id IN ${JSON_LIST}`, [
+    JSON.stringify([...confirmedRows.keys()]),
+  ]);
+  await insertConfirmedRows(
+    transaction,
+    [...confirmedRows].filter(([id]) => queuedRowIds.has(id)),
+  );
+}
+
+function insertConfirmedRows(
+  transaction: Transaction,
+  entries: [id: string, row: SyncedRow | null][],
+): Promise<void> {
+  return transaction.modify(
+    'confirmedRows',
+    'INSERT OR IGNORE INTO confirmedRows SELECT value ->> 0, value ->> 1 FROM json_each(?)',
+    [JSON.stringify(entries)],
+  );
 }

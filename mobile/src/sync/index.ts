@@ -1,0 +1,8 @@
+export * from './syncEngine';
+export { getSyncState } from './syncState';
+export {
+  discardUnsyncedChange,
+  listUnsyncedChanges,
+  retryUnsyncedChange,
+  type UnsyncedChange,
+} from './unsyncedChanges';
