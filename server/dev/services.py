@@ -3,6 +3,7 @@ from pathlib import Path
 from dev.fakes import DirectoryStorage, FakeReceiptVerifier, InProcessJobQueue
 from pairakeet.auth.rendering import TemplateRenderer
 from pairakeet.database import Database
+from pairakeet.integrations.language_model import create_language_model
 from pairakeet.integrations.mail import Mailer
 from pairakeet.integrations.push import PushSender
 from pairakeet.jobs.base import JobContext
@@ -25,4 +26,5 @@ def create_dev_services(
         file_storage=file_storage,
         job_queue=InProcessJobQueue(JobContext(database, file_storage, push_sender)),
         receipt_verifier=FakeReceiptVerifier(),
+        language_model=create_language_model(settings),
     )

@@ -8,9 +8,11 @@ from pydantic.alias_generators import to_camel
 from pairakeet.auth.router import router as auth_router
 from pairakeet.auth.sign_in_router import router as sign_in_router
 from pairakeet.billing.router import router as billing_router
+from pairakeet.coach.router import router as coach_router
 from pairakeet.error_handlers import add_error_handlers
 from pairakeet.errors import ErrorResponse
 from pairakeet.health.router import router as health_router
+from pairakeet.lessons.router import router as lessons_router
 from pairakeet.middleware import BodyLimitMiddleware, RequestLogMiddleware
 from pairakeet.partner.item_router import router as item_router
 from pairakeet.partner.link_router import router as link_router
@@ -27,6 +29,8 @@ ROUTERS = [
     auth_router,
     sign_in_router,
     billing_router,
+    coach_router,
+    lessons_router,
     health_router,
     item_router,
     link_router,

@@ -9,6 +9,7 @@ from starlette.exceptions import HTTPException
 
 from pairakeet.auth.sign_in_page import InvalidSignInLinkError
 from pairakeet.errors import ApiError, ErrorCode, ErrorResponse
+from pairakeet.integrations.language_model import LanguageModelError, LanguageModelTimeoutError
 from pairakeet.integrations.storage import StorageError
 
 logger = structlog.get_logger()
@@ -58,6 +59,13 @@ def add_error_handlers(app: FastAPI) -> None:
         logger.error("file_storage_unavailable", exc_info=error)
         message = "The file store is unavailable"
         return create_error_response(ApiError(503, ErrorCode.SERVICE_UNAVAILABLE, message))
+
+    @app.exception_handler(LanguageModelError)
+    async def handle_model_failure(_: Request, error: LanguageModelError) -> Response:
+        logger.warning("language_model_failed", reason=str(error))
+        if isinstance(error, LanguageModelTimeoutError):
+            return create_error_response(ApiError(504, ErrorCode.MODEL_TIMEOUT, str(error)))
+        return create_error_response(ApiError(502, ErrorCode.MODEL_UNAVAILABLE, str(error)))
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_: Request, error: Exception) -> Response:

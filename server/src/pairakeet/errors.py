@@ -30,6 +30,11 @@ class ErrorCode(StrEnum):
     RECEIPT_INVALID = auto()
     RECEIPT_IN_USE = auto()
 
+    COACH_QUOTA_EXCEEDED = auto()
+    MODEL_NOT_CONFIGURED = auto()
+    MODEL_TIMEOUT = auto()
+    MODEL_UNAVAILABLE = auto()
+
     INVITE_INVALID = auto()
     OWN_INVITE = auto()
     ALREADY_LINKED = auto()

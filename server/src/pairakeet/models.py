@@ -2,6 +2,8 @@
 
 import pairakeet.auth.models
 import pairakeet.billing.models
+import pairakeet.coach.models
+import pairakeet.lessons.models
 import pairakeet.partner.models
 import pairakeet.rate_limits
 import pairakeet.recordings.models

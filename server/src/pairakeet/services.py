@@ -2,6 +2,7 @@ from dataclasses import dataclass
 
 from pairakeet.auth.rendering import TemplateRenderer
 from pairakeet.database import Database
+from pairakeet.integrations.language_model import LanguageModel
 from pairakeet.integrations.mail import Mailer
 from pairakeet.integrations.receipts import ReceiptVerifier
 from pairakeet.integrations.storage import FileStorage
@@ -18,3 +19,4 @@ class Services:
     file_storage: FileStorage
     job_queue: JobQueue
     receipt_verifier: ReceiptVerifier
+    language_model: LanguageModel | None

@@ -1,4 +1,4 @@
-from pydantic import Field, SecretStr, field_validator
+from pydantic import Field, HttpUrl, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 PLACEHOLDER_MARKERS = ("change", "example", "placeholder", "secret")
@@ -14,6 +14,10 @@ class Settings(BaseSettings):
     secret_key: SecretStr = Field(min_length=32)
     redirect_uri_patterns: list[str] = [r"pairakeet://auth/callback"]
     """Regular expressions; a sign-in redirect URI must match one of them in full."""
+    model_base_url: HttpUrl | None = None
+    """An OpenAI-compatible API. Without it, the coach answers from the phrasebook."""
+    model_name: str = "default"
+    model_api_key: SecretStr | None = None
 
     @field_validator("secret_key")
     @classmethod

@@ -9,6 +9,8 @@ import openai
 from openai.types.chat import ChatCompletionMessageParam
 from pydantic import BaseModel, Field, ValidationError
 
+from pairakeet.settings import Settings
+
 # Some chat templates put the opening tag in the prompt, so a reply can hold the closing tag alone.
 REASONING_PATTERN = re.compile(r"\A.*</think>|<think>.*\Z", re.DOTALL)
 # The SDK requires a key, and servers without authentication ignore it.
@@ -32,7 +34,10 @@ class LanguageModelTimeoutError(LanguageModelError):
 
 class LanguageModel(Protocol):
     async def complete(
-        self, messages: Sequence[ChatMessage], response_type: type[BaseModel], timeout_seconds: float
+        self,
+        messages: Sequence[ChatMessage],
+        response_type: type[BaseModel],
+        timeout_seconds: float,
     ) -> str:
         """Return a complete, non-empty reply, or raise `LanguageModelError`.
 
@@ -65,7 +70,10 @@ class OpenAiCompatibleModel:
         )
 
     async def complete(
-        self, messages: Sequence[ChatMessage], response_type: type[BaseModel], timeout_seconds: float
+        self,
+        messages: Sequence[ChatMessage],
+        response_type: type[BaseModel],
+        timeout_seconds: float,
     ) -> str:
         try:
             # The SDK's timeout applies per read, so it would not stop a slowly streamed body.
@@ -100,6 +108,13 @@ class OpenAiCompatibleModel:
             },
         )
         return Completion.model_validate_json(response.http_response.content)
+
+
+def create_language_model(settings: Settings) -> LanguageModel | None:
+    if settings.model_base_url is None:
+        return None
+    api_key = settings.model_api_key.get_secret_value() if settings.model_api_key else None
+    return OpenAiCompatibleModel(str(settings.model_base_url), settings.model_name, api_key)
 
 
 def parse_json_reply(text: str, reply_type: type[ReplyT]) -> ReplyT | None:

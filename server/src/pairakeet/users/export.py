@@ -8,6 +8,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from pairakeet.billing.schemas import Entitlement
 from pairakeet.billing.service import get_entitlement
 from pairakeet.clock import get_now
+from pairakeet.coach.models import CoachMessage
+from pairakeet.coach.schemas import CoachExchange
+from pairakeet.lessons.models import OwnLesson
+from pairakeet.lessons.schemas import Lesson
 from pairakeet.partner.links import get_link_state
 from pairakeet.partner.mailboxes import is_in_mailbox
 from pairakeet.partner.models import PartnerItem
@@ -32,6 +36,13 @@ from pairakeet.users.models import User
 from pairakeet.users.schemas import UserProfile
 
 
+class ExportedLesson(CamelModel):
+    journey_id: UUID
+    situation: str
+    content: Lesson
+    created_at: Timestamp
+
+
 class AccountExport(CamelModel):
     exported_at: Timestamp
     profile: UserProfile
@@ -42,6 +53,8 @@ class AccountExport(CamelModel):
     reviews: list[ReviewFields]
     sessions: list[SyncedSession]
     lesson_progress: list[SyncedLessonProgress]
+    coach_history: list[CoachExchange]
+    own_lessons: list[ExportedLesson]
     received_items: list[Item]
     sent_items: list[Item]
 
@@ -61,6 +74,8 @@ async def build_account_export(session: AsyncSession, user: User) -> AccountExpo
             "reviews": list(reviews),
             "sessions": await _list_rows(session, PracticeSession, user.id),
             "lesson_progress": await _list_rows(session, LessonProgress, user.id),
+            "coach_history": await _list_journey_rows(session, CoachMessage, user.id),
+            "own_lessons": await _list_journey_rows(session, OwnLesson, user.id),
             "received_items": await _list_items(session, user.id, "inbox"),
             "sent_items": await _list_items(session, user.id, "sent"),
         }
@@ -72,6 +87,13 @@ async def _list_rows(
 ) -> list[SyncedRow]:
     statement = select(model).where(model.user_id == user_id).order_by(model.sync_version)
     return list(await session.scalars(statement))
+
+
+async def _list_journey_rows(
+    session: AsyncSession, model: type[CoachMessage | OwnLesson], user_id: UUID
+) -> list[object]:
+    statement = select(model).join(Journey).where(Journey.user_id == user_id)
+    return list(await session.scalars(statement.order_by(model.created_at)))
 
 
 async def _list_items(session: AsyncSession, user_id: UUID, mailbox: Mailbox) -> list[PartnerItem]:

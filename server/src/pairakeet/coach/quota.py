@@ -1,0 +1,96 @@
+"""The daily quota of coach questions. A day follows the user's time zone."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from dataclasses import dataclass
+from datetime import date, datetime, time, timedelta
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import select, update
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from pairakeet.billing.models import UsageCounter
+from pairakeet.billing.service import get_entitlement
+from pairakeet.clock import get_local_date
+from pairakeet.coach.schemas import CoachStatus
+from pairakeet.errors import ApiError, ErrorCode
+from pairakeet.users.models import User
+
+
+@dataclass
+class Reservation:
+    is_charged: bool = False
+
+
+def get_reset_time(time_zone: str) -> datetime:
+    """Return the next midnight in `time_zone`."""
+    tomorrow = get_local_date(time_zone) + timedelta(days=1)
+    return datetime.combine(tomorrow, time.min, ZoneInfo(time_zone))
+
+
+async def load_coach_status(
+    session: AsyncSession, user: User, is_model_configured: bool
+) -> CoachStatus:
+    question_limit = await get_question_limit(session, user.id)
+    used_count = await session.scalar(
+        select(UsageCounter.coach_questions).filter_by(
+            user_id=user.id, date=get_local_date(user.time_zone)
+        )
+    )
+    return CoachStatus(
+        is_model_configured=is_model_configured,
+        question_limit=question_limit,
+        remaining_questions=max(0, question_limit - (used_count or 0)),
+        resets_at=get_reset_time(user.time_zone),
+    )
+
+
+@asynccontextmanager
+async def reserve_question(session: AsyncSession, user: User) -> AsyncIterator[Reservation]:
+    """Take one of today's questions or raise a 429, and refund it unless `is_charged` is set.
+
+    The reservation is committed on entry, so `session` holds no connection until the block's
+    next statement: call the model first.
+    """
+    user_id, quota_date = user.id, get_local_date(user.time_zone)
+    question_limit = await get_question_limit(session, user_id)
+    used_count = await session.scalar(
+        insert(UsageCounter)
+        .values(user_id=user_id, date=quota_date, coach_questions=1)
+        .on_conflict_do_update(
+            index_elements=[UsageCounter.user_id, UsageCounter.date],
+            set_={"coach_questions": UsageCounter.coach_questions + 1},
+            where=UsageCounter.coach_questions < question_limit,
+        )
+        .returning(UsageCounter.coach_questions)
+    )
+    if used_count is None:
+        message = f"All {question_limit} coach questions of {quota_date} are used"
+        reset_time = get_reset_time(user.time_zone)
+        raise ApiError(429, ErrorCode.COACH_QUOTA_EXCEEDED, message, resets_at=reset_time)
+    await session.commit()
+
+    reservation = Reservation()
+    try:
+        yield reservation
+    except Exception:
+        await session.rollback()
+        await refund_question(session, user_id, quota_date)
+        raise
+    if not reservation.is_charged:
+        await refund_question(session, user_id, quota_date)
+
+
+async def refund_question(session: AsyncSession, user_id: UUID, quota_date: date) -> None:
+    await session.execute(
+        update(UsageCounter)
+        .filter_by(user_id=user_id, date=quota_date)
+        .values(coach_questions=UsageCounter.coach_questions - 1)
+    )
+    await session.commit()
+
+
+async def get_question_limit(session: AsyncSession, user_id: UUID) -> int:
+    return (await get_entitlement(session, user_id)).limits.coach_questions_per_day
