@@ -15,6 +15,7 @@ from pairakeet.models import metadata
 from pairakeet.settings import Settings
 from pairakeet.users.models import User
 from tests.accounts import Account
+from tests.couples import link_accounts
 
 
 @pytest.fixture(scope="session")
@@ -98,3 +99,12 @@ def create_account(database, settings, create_client):
 async def account(create_account):
     """A signed-in user on the free plan."""
     return await create_account()
+
+
+@pytest.fixture
+async def couple(create_account):
+    """Yuki, who has premium, and Sam, who shares it through their link."""
+    yuki = await create_account(display_name="Yuki", is_premium=True)
+    sam = await create_account()
+    await link_accounts(yuki, sam)
+    return yuki, sam

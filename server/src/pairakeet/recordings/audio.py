@@ -63,8 +63,9 @@ def encode_mp3(audio: DecodedAudio) -> bytes:
     frame.sample_rate = audio.sample_rate
     output = io.BytesIO()
     with av.open(output, "w", format="mp3") as container:
-        stream = container.add_stream("mp3", rate=audio.sample_rate, layout="mono")
-        stream.bit_rate = MP3_BIT_RATE
+        stream = container.add_stream(
+            "mp3", rate=audio.sample_rate, layout="mono", bit_rate=MP3_BIT_RATE
+        )
         container.mux(stream.encode(frame))
         container.mux(stream.encode(None))
     return output.getvalue()
