@@ -8,6 +8,8 @@
   </p>
   <button class="secondary" name="login" value="new">New account</button>
   <button class="secondary" name="login" value="demo">Demo history</button>
+  <button class="secondary" name="login" value="sam">Premium couple: Sam</button>
+  <button class="secondary" name="login" value="yuki">Premium couple: Yuki</button>
   <button class="secondary" name="login" value="latest">Join the latest account</button>
 </form>
 {% endblock %}
