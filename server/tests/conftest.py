@@ -1,4 +1,5 @@
 import secrets
+from datetime import timedelta
 
 import httpx
 import pytest
@@ -9,6 +10,7 @@ from dev.services import create_dev_services
 from pairakeet.app import create_app
 from pairakeet.auth.sessions import issue_token
 from pairakeet.billing.service import grant_premium
+from pairakeet.clock import get_now
 from pairakeet.database import Database
 from pairakeet.migrate import migrate_database
 from pairakeet.models import metadata
@@ -108,3 +110,9 @@ async def couple(create_account):
     sam = await create_account()
     await link_accounts(yuki, sam)
     return yuki, sam
+
+
+@pytest.fixture
+def advance_time(time_machine):
+    """Move the clock forward by the given `timedelta` arguments."""
+    return lambda **duration: time_machine.move_to(get_now() + timedelta(**duration))
