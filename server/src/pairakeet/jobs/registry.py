@@ -1,6 +1,7 @@
 """The jobs that a worker can run."""
 
 from pairakeet.jobs.base import Job
+from pairakeet.jobs.cleanup import DeleteExpiredRows
 from pairakeet.partner.jobs import DeleteExpiredInvites, SendItemPush
 from pairakeet.recordings.jobs import DeleteOrphanedRecordings, DeleteRecordings
 
@@ -8,4 +9,8 @@ from pairakeet.recordings.jobs import DeleteOrphanedRecordings, DeleteRecordings
 ON_DEMAND_JOBS: list[type[Job]] = [DeleteRecordings, SendItemPush]
 
 # Run every hour, without arguments.
-SCHEDULED_JOBS: list[type[Job]] = [DeleteExpiredInvites, DeleteOrphanedRecordings]
+SCHEDULED_JOBS: list[type[Job]] = [
+    DeleteExpiredInvites,
+    DeleteExpiredRows,
+    DeleteOrphanedRecordings,
+]

@@ -1,15 +1,17 @@
-"""The rows that one request's operations touch, loaded with a fixed number of statements."""
+"""The rows that one request touches, loaded and saved with a fixed number of statements."""
 
 from collections import Counter
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from uuid import UUID
 
-from sqlalchemy import Uuid, any_, func, literal, select, union_all
+from sqlalchemy import Uuid, any_, delete, func, literal, select, union_all
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm.attributes import flag_modified
 
 from pairakeet.billing.schemas import PlanLimits
+from pairakeet.sync.entities import PhraseEdit, Schedule
 from pairakeet.sync.journeys import load_journeys
 from pairakeet.sync.models import (
     Journey,
@@ -23,10 +25,18 @@ from pairakeet.sync.models import (
 from pairakeet.sync.schemas import CreateReview, EntityOperation, Operation
 from pairakeet.users.models import User
 
+# A row's parent is inserted before it.
+INSERT_ORDER = (Journey, Phrase, Review, PhraseTombstone, PracticeSession, LessonProgress)
+MUTABLE_PHRASE_COLUMNS = [
+    *PhraseEdit.model_fields,
+    *Schedule.model_fields,
+    "updated_at",
+    "updated_by_device_id",
+]
+
 
 @dataclass
 class Batch:
-    session: AsyncSession
     user: User
     device_id: UUID
     limits: PlanLimits
@@ -37,17 +47,19 @@ class Batch:
     """By journey id; counted only when the plan limits phrases."""
     owner_ids: dict[UUID, UUID]
     """The user id behind each entity id that already exists, in any account."""
+    new_rows: list[SyncedRow | Review] = field(default_factory=list)
 
     def mark_changed(self, row: SyncedRow) -> None:
         """Make every device pull `row` again."""
         self.user.sync_version += 1
         row.sync_version = self.user.sync_version
 
-    def add_row(self, row: SyncedRow) -> None:
-        row.user_id = self.user.id
+    def add_row(self, row: SyncedRow | Review) -> None:
+        self.new_rows.append(row)
         self.owner_ids[row.id] = self.user.id
-        self.mark_changed(row)
-        self.session.add(row)
+        if isinstance(row, SyncedRow):
+            row.user_id = self.user.id
+            self.mark_changed(row)
 
 
 async def load_batch(
@@ -79,7 +91,6 @@ async def load_batch(
         )
     )
     return Batch(
-        session=session,
         user=user,
         device_id=device_id,
         limits=limits,
@@ -89,6 +100,19 @@ async def load_batch(
         phrase_counts=await _count_phrases(session, user.id, limits),
         owner_ids=dict(owners.all()),
     )
+
+
+async def save_batch(session: AsyncSession, batch: Batch) -> None:
+    # SQLAlchemy joins updates into one statement only when they set the same columns.
+    for row in session.dirty:
+        if isinstance(row, Phrase):
+            for column_name in MUTABLE_PHRASE_COLUMNS:
+                flag_modified(row, column_name)
+    for model in INSERT_ORDER:
+        session.add_all(row for row in batch.new_rows if isinstance(row, model))
+        await session.flush()
+    if batch.deleted_phrase_ids:
+        await session.execute(delete(Phrase).where(Phrase.id.in_(batch.deleted_phrase_ids)))
 
 
 async def _count_phrases(session: AsyncSession, user_id: UUID, limits: PlanLimits) -> Counter[UUID]:

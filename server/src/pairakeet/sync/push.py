@@ -3,12 +3,12 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import delete, insert, select
+from sqlalchemy import insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pairakeet.billing.schemas import PlanLimits
-from pairakeet.sync.batch import Batch, load_batch
-from pairakeet.sync.models import OperationOutcome, Phrase
+from pairakeet.sync.batch import Batch, load_batch, save_batch
+from pairakeet.sync.models import OperationOutcome
 from pairakeet.sync.rules import RefusalError, apply_operation
 from pairakeet.sync.schemas import Operation, OperationResult
 from pairakeet.users.service import lock_user
@@ -34,7 +34,7 @@ async def push_operations(
             results[operation.operation_id] = _get_result(batch, operation)
             new_results.append(results[operation.operation_id])
 
-    await _write_batch(batch)
+    await save_batch(session, batch)
     if new_results:
         await session.execute(
             insert(OperationOutcome).execution_options(render_nulls=True),
@@ -62,13 +62,3 @@ def _get_result(batch: Batch, operation: Operation) -> OperationResult:
     except RefusalError as refusal:
         return OperationResult(operation_id=operation_id, status=refusal.status, code=refusal.code)
     return OperationResult(operation_id=operation_id, status="applied", code=None)
-
-
-async def _write_batch(batch: Batch) -> None:
-    await batch.session.flush()
-    if batch.deleted_phrase_ids:
-        await batch.session.execute(
-            delete(Phrase).where(
-                Phrase.user_id == batch.user.id, Phrase.id.in_(batch.deleted_phrase_ids)
-            )
-        )

@@ -142,8 +142,7 @@ def _create_review(batch: Batch, operation: CreateReview) -> None:
     if _is_already_created(batch, operation.entity_id):
         return
     phrase = _get_phrase(batch, fields.phrase_id)
-    batch.session.add(Review(id=operation.entity_id, **dict(fields)))
-    batch.owner_ids[operation.entity_id] = batch.user.id
+    batch.add_row(Review(id=operation.entity_id, **dict(fields)))
     for field_name in Schedule.model_fields:
         setattr(phrase, field_name, getattr(fields, field_name))
     batch.mark_changed(phrase)
