@@ -12,12 +12,14 @@ from pairakeet.auth.sessions import issue_token
 from pairakeet.billing.service import grant_premium
 from pairakeet.clock import get_now
 from pairakeet.database import Database
+from pairakeet.integrations.language_model import OpenAiCompatibleModel
 from pairakeet.migrate import migrate_database
 from pairakeet.models import metadata
 from pairakeet.settings import Settings
 from pairakeet.users.models import User
 from tests.accounts import Account
 from tests.couples import link_accounts
+from tests.model_server import run_model_server
 
 
 @pytest.fixture(scope="session")
@@ -31,7 +33,9 @@ async def database():
 
 @pytest.fixture
 def settings(database):
-    return Settings(database_url=database.url, secret_key=secrets.token_hex(32))
+    return Settings(
+        database_url=database.url, secret_key=secrets.token_hex(32), model_base_url=None
+    )
 
 
 @pytest.fixture
@@ -116,3 +120,17 @@ async def couple(create_account):
 def advance_time(time_machine):
     """Move the clock forward by the given `timedelta` arguments."""
     return lambda **duration: time_machine.move_to(get_now() + timedelta(**duration))
+
+
+@pytest.fixture
+async def model_server(services):
+    """Configures the production model client, with the address of a scripted local server."""
+    async with run_model_server() as model_server:
+        services.language_model = OpenAiCompatibleModel(model_server.base_url, "test-model")
+        yield model_server
+
+
+@pytest.fixture
+async def journey_id(account):
+    """A Japanese journey of `account`, with English as its base language."""
+    return await account.create_journey()

@@ -6,7 +6,6 @@ apostrophes or punctuation. Their letters are folded on load and may be written 
 
 import re
 import tomllib
-from collections.abc import Iterable
 from functools import cache, cached_property
 from pathlib import Path
 
@@ -54,14 +53,14 @@ class Grammar(BaseModel):
         pattern = compile_rule(rule, self.has_word_spaces)
         return collapse_spaces(pattern.sub(fold_letters(replacement), text))
 
-    def apply_rewrites(self, rewrites: Iterable[tuple[str, str]], text: str) -> str:
-        for rule, replacement in rewrites:
+    def apply_rewrites(self, rewrites: dict[str, str], text: str) -> str:
+        for rule, replacement in rewrites.items():
             text = self.replace_rule(rule, replacement, text)
         return text
 
     def canonicalize_text(self, text: str) -> str:
         """Reduce normalized `text` to the form that its paraphrases share."""
-        words = self.apply_rewrites(self.synonyms.items(), text).split()
+        words = self.apply_rewrites(self.synonyms, text).split()
         return " ".join(sorted(words) if self.has_free_word_order else words)
 
     def count_negations(self, text: str) -> int:

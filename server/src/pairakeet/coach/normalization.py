@@ -3,6 +3,7 @@
 import re
 import unicodedata
 
+from rapidfuzz import fuzz
 from rapidfuzz.distance import OSA
 
 # Latin and Greek accents, Hebrew points, Arabic vowel marks, tatweel and the Devanagari nukta.
@@ -15,6 +16,9 @@ REPEATED_LETTER_PATTERN = re.compile(r"(.)\1+")
 FIRST_CODE_POINT_WITHOUT_TYPOS = 0x0E00
 MIN_LENGTH_FOR_OMISSION = 5
 MIN_LENGTH_FOR_SUBSTITUTION = 7
+MIN_SIMILARITY = 62
+# Short alphabetic words resemble each other by chance: hello, bell.
+MIN_SINGLE_WORD_SIMILARITY = 80
 
 
 def fold_letters(text: str) -> str:
@@ -54,3 +58,15 @@ def is_typo(typed: str, expected: str) -> bool:
     if len(typed) < len(expected):
         return len(expected) >= MIN_LENGTH_FOR_OMISSION
     return len(expected) >= MIN_LENGTH_FOR_SUBSTITUTION and typed[-1] == expected[-1]
+
+
+def score_similarity(typed: str, wording: str) -> float:
+    """Score two normalized texts up to 100, or 0 if they are not similar.
+
+    A wording that is a whole part of `typed` scores high.
+    """
+    score = (fuzz.ratio(typed, wording) + fuzz.token_set_ratio(typed, wording)) / 2
+    is_single_word = typed.isascii() and " " not in typed
+    return (
+        score if score >= (MIN_SINGLE_WORD_SIMILARITY if is_single_word else MIN_SIMILARITY) else 0
+    )

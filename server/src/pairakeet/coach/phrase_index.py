@@ -6,12 +6,14 @@ from dataclasses import dataclass
 from functools import lru_cache
 from typing import Literal
 
-from rapidfuzz import fuzz
-
 from pairakeet.coach.grammar import get_grammar
 from pairakeet.coach.normalization import is_typo, normalize_text
 from pairakeet.lessons.dictionary_data import get_word_names
-from pairakeet.lessons.phrasebook_data import FALLBACK_LANGUAGE_TAG, get_phrasebook
+from pairakeet.lessons.phrasebook_data import (
+    FALLBACK_LANGUAGE_TAG,
+    MEANING_OVERRIDES,
+    get_phrasebook,
+)
 
 # Learners spell a macron as a second vowel: gochisōsama, gochisousama, gochisoosama.
 LONG_VOWEL_SPELLINGS = [str.maketrans({"ō": "ou", "ū": "uu"}), str.maketrans({"ō": "oo"})]
@@ -43,6 +45,9 @@ class PhraseIndex:
         self._grammar = get_grammar(language_tag)
         self.wordings = [
             self._index_wording(key, text) for key, text in list_wordings(language_tag)
+        ]
+        self.situation_titles = [
+            self._index_wording(key, title) for key, title in list_situation_titles(language_tag)
         ]
         self._by_normalized: dict[str, list[IndexedWording]] = defaultdict(list)
         self._by_canonical: dict[str, list[IndexedWording]] = defaultdict(list)
@@ -104,18 +109,19 @@ def list_wordings(language_tag: str) -> Iterator[tuple[EntryKey, str]]:
         if language_tag == FALLBACK_LANGUAGE_TAG and normalize_text(word_id) != name:
             # An id is the everyday English noun where CLDR's label is not: car, "automobile".
             yield EntryKey("dictionary", word_id), word_id
+    for phrase_id, override in MEANING_OVERRIDES.get(language_tag, {}).items():
+        yield EntryKey("phrasebook", phrase_id), override.meaning
     grammar_paraphrases = get_grammar(language_tag).paraphrases
     for phrase_id, entry in entries.items():
         for text in (*entry.paraphrases, *grammar_paraphrases.get(phrase_id, ())):
             yield EntryKey("phrasebook", phrase_id), text
 
 
-def score_similarity(fragment: str, wording: IndexedWording) -> float:
-    """Score from 0 to 100. A wording that is a whole part of `fragment` scores high."""
-    return (
-        fuzz.ratio(fragment, wording.normalized)
-        + fuzz.token_set_ratio(fragment, wording.normalized)
-    ) / 2
+def list_situation_titles(language_tag: str) -> Iterator[tuple[EntryKey, str]]:
+    phrasebook = get_phrasebook(language_tag)
+    for situation in phrasebook.situations.values() if phrasebook else ():
+        for phrase_id in situation.phrase_ids:
+            yield EntryKey("phrasebook", phrase_id), situation.title
 
 
 def remove_spaces(text: str) -> str:

@@ -4,17 +4,16 @@ from collections.abc import Callable, Iterator, Sequence
 from dataclasses import dataclass
 
 from pairakeet.coach.grammar import GRAMMAR_PATHS
+from pairakeet.coach.normalization import score_similarity
 from pairakeet.coach.phrase_index import (
     EntryKey,
     IndexedWording,
     PhraseIndex,
     get_phrase_index,
-    score_similarity,
 )
 from pairakeet.coach.question_parser import ParsedQuestion, parse_question
 from pairakeet.lessons.phrasebook_data import FALLBACK_LANGUAGE_TAG
 
-MIN_NEAR_MATCH_SCORE = 62
 LOOKUPS = (PhraseIndex.find_exact, PhraseIndex.find_paraphrased, PhraseIndex.find_misspelled)
 
 Lookup = Callable[[PhraseIndex, str], list[IndexedWording]]
@@ -35,9 +34,10 @@ class PhraseSearch:
         if base_lang not in GRAMMAR_PATHS:
             own_langs.append(FALLBACK_LANGUAGE_TAG)
         self._phrase_langs = list(dict.fromkeys([base_lang, target_lang, *own_langs]))
+        question_langs = dict.fromkeys([*own_langs, target_lang, FALLBACK_LANGUAGE_TAG])
         self._parses = [
             parsed
-            for question_lang in dict.fromkeys([*own_langs, target_lang, FALLBACK_LANGUAGE_TAG])
+            for question_lang in question_langs
             if question_lang in GRAMMAR_PATHS
             for parsed in parse_question(question, question_lang, [target_lang, base_lang])
         ]
@@ -55,17 +55,18 @@ class PhraseSearch:
                         yield Match(wording.key, parsed.intent == "politeness")
 
     def find_near_keys(self) -> list[EntryKey]:
-        """Return entries that resemble the phrase, the most similar first."""
-        phrase = self.shortest_parse.phrase
+        """Return entries whose wording or situation resembles the phrase, the closest first."""
+        fragments = self.shortest_parse.fragments
         scored_keys = [
-            (score_similarity(phrase, wording), wording.key)
-            for language_tag in self._phrase_langs
-            for wording in get_phrase_index(language_tag).wordings
+            (score, wording.key)
+            # The first fragment still holds the question's frame, unless it is the only one.
+            for fragment in dict.fromkeys(fragments[1:] or fragments)
+            for index in map(get_phrase_index, self._phrase_langs)
+            for wording in (*index.wordings, *index.situation_titles)
+            if (score := score_similarity(fragment, wording.normalized))
         ]
         scored_keys.sort(key=lambda scored_key: -scored_key[0])
-        return list(
-            dict.fromkeys(key for score, key in scored_keys if score >= MIN_NEAR_MATCH_SCORE)
-        )
+        return list(dict.fromkeys(key for _, key in scored_keys))
 
     def _look_up(
         self, lookup: Lookup, parsed: ParsedQuestion, fragment: str

@@ -12,6 +12,7 @@ from pairakeet.coach.grammar import LANGUAGE_MARKER, Grammar, get_grammar
 from pairakeet.coach.normalization import collapse_spaces, normalize_text
 
 QUOTATION_PATTERN = re.compile(r'["“„«「『]([^"“”«»「」『』]+)["”“»」』]')
+QUESTION_MARK_PATTERN = re.compile("[?？؟]")
 # Inflection changes the end of a language's name: angielski, po angielsku.
 MAX_INFLECTION_LENGTH = 3
 MIN_STEM_LENGTH = 5
@@ -35,46 +36,74 @@ class ParsedQuestion:
 def parse_question(
     question: str, question_lang: str, journey_langs: Sequence[str]
 ) -> list[ParsedQuestion]:
-    """Parse `question` as `question_lang`: as typed, then with its frame's typos corrected."""
+    """Parse `question` as `question_lang`, and again without any context that follows it."""
+    parses = parse_sentence(question, question_lang, journey_langs)
+    first_question, *context = QUESTION_MARK_PATTERN.split(question, maxsplit=1)
+    if normalize_text("".join(context)):
+        first_parses = parse_sentence(first_question, question_lang, journey_langs)
+        parses += [
+            parsed for parsed in first_parses if parsed.intent != "unknown" and parsed.phrase
+        ]
+    return parses
+
+
+def parse_sentence(
+    question: str, question_lang: str, journey_langs: Sequence[str]
+) -> list[ParsedQuestion]:
+    """Parse `question` with language names marked, as typed, and with a frame typo corrected."""
     grammar = get_grammar(question_lang)
     text = normalize_text(question)
     marked_text = mark_language_names(text, question_lang, journey_langs)
     quotations = [normalize_text(match) for match in QUOTATION_PATTERN.findall(question)]
 
-    parses = []
-    for variant in dict.fromkeys([marked_text, correct_frame_typos(marked_text, grammar)]):
-        parsed = remove_frames(variant, grammar)
-        fragments = [text, *parsed.fragments]
-        # Only a recognized question vouches for its quotation: 'don't say "sorry"' does not.
-        if len(quotations) == 1 and parsed.intent != "unknown":
-            fragments.append(quotations[0])
-        parses.append(ParsedQuestion(parsed.intent, fragments))
+    variants = dict.fromkeys([marked_text, text, correct_frame_typos(marked_text, grammar)])
+    parses = [parsed for variant in variants for parsed in remove_frames(variant, grammar)]
+    for parsed in parses:
+        # Words after a quotation are context. Words before it can change the request, as in
+        # 'how do I say the opposite of "sorry"'.
+        if (
+            parsed.intent != "unknown"
+            and len(quotations) == 1
+            and parsed.phrase.startswith(quotations[0])
+        ):
+            parsed.fragments.append(quotations[0])
     return parses
 
 
-def remove_frames(text: str, grammar: Grammar) -> ParsedQuestion:
-    fragments = [text]
+def remove_frames(text: str, grammar: Grammar) -> list[ParsedQuestion]:
+    """Return a parse for each kind of frame in `text`: a phrase can itself look like a frame."""
+    parses = find_framed_phrases(text, grammar) or [ParsedQuestion("unknown", [text])]
+    for parsed in parses:
+        reported_fragments = list_remainders(parsed.phrase, grammar.reported_speech_frames, grammar)
+        parsed.fragments.extend(reported_fragments)
+        parsed.fragments.extend(list_remainders(parsed.phrase, grammar.remainder_frames, grammar))
+        if reported_fragments:
+            parsed.fragments.append(grammar.apply_rewrites(grammar.person_rewrites, parsed.phrase))
+    return parses
 
-    def remove_matches(frames: Sequence[str]) -> bool:
-        fragment_count = len(fragments)
-        for frame in frames:
-            remainder = grammar.replace_rule(frame, " ", fragments[-1])
-            if remainder != fragments[-1]:
-                fragments.append(remainder)
-        return len(fragments) > fragment_count
 
-    intent: Intent = "unknown"
-    if remove_matches(grammar.politeness_frames):
-        intent = "politeness"
-    elif remove_matches(grammar.meaning_frames):
-        intent = "meaning"
-    elif remove_matches(grammar.request_frames):
-        intent = "translation"
-    is_reported_speech = remove_matches(grammar.reported_speech_frames)
-    remove_matches(grammar.remainder_frames)
-    if is_reported_speech:
-        fragments.append(grammar.apply_rewrites(grammar.person_rewrites.items(), fragments[-1]))
-    return ParsedQuestion(intent, fragments)
+def find_framed_phrases(text: str, grammar: Grammar) -> list[ParsedQuestion]:
+    frames_by_intent: dict[Intent, Sequence[str]] = {
+        "politeness": grammar.politeness_frames,
+        "meaning": grammar.meaning_frames,
+        "translation": grammar.request_frames,
+    }
+    return [
+        ParsedQuestion(intent, [text, *remainders])
+        for intent, frames in frames_by_intent.items()
+        if (remainders := list_remainders(text, frames, grammar))
+    ]
+
+
+def list_remainders(text: str, frames: Sequence[str], grammar: Grammar) -> list[str]:
+    """Remove `frames` in order, and return what remains after each one that matched."""
+    remainders = []
+    for frame in frames:
+        remainder = grammar.replace_rule(frame, " ", text)
+        if remainder != text:
+            remainders.append(remainder)
+            text = remainder
+    return remainders
 
 
 def mark_language_names(text: str, question_lang: str, journey_langs: Sequence[str]) -> str:
@@ -97,12 +126,12 @@ def mark_language_names(text: str, question_lang: str, journey_langs: Sequence[s
 def correct_frame_typos(text: str, grammar: Grammar) -> str:
     """Correct one word of an unrecognized question, if that makes a frame match."""
     words = text.split()
-    if len(words) > MAX_CORRECTED_WORD_COUNT or remove_frames(text, grammar).intent != "unknown":
+    if len(words) > MAX_CORRECTED_WORD_COUNT or find_framed_phrases(text, grammar):
         return text
     for index, word in enumerate(words):
         for frame_word in grammar.frame_words:
             if OSA.distance(word, frame_word) == 1:
                 corrected_text = " ".join([*words[:index], frame_word, *words[index + 1 :]])
-                if remove_frames(corrected_text, grammar).intent != "unknown":
+                if find_framed_phrases(corrected_text, grammar):
                     return corrected_text
     return text

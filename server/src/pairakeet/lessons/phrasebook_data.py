@@ -4,7 +4,7 @@ from functools import cache
 from pathlib import Path
 from typing import Annotated, Literal, get_args
 
-from pydantic import BaseModel, ConfigDict, Field, StringConstraints
+from pydantic import BaseModel, ConfigDict, Field, StringConstraints, TypeAdapter
 from pydantic.alias_generators import to_camel
 
 PHRASEBOOK_PATHS = {
@@ -34,7 +34,7 @@ Text = Annotated[str, StringConstraints(min_length=1)]
 
 
 class PhrasebookModel(BaseModel):
-    model_config = ConfigDict(alias_generator=to_camel, extra="forbid", frozen=True)
+    model_config = ConfigDict(alias_generator=to_camel, extra="forbid")
 
 
 class Wording(PhrasebookModel):
@@ -91,6 +91,24 @@ class Phrasebook(PhrasebookModel):
     phrases: dict[str, PhrasebookEntry]
 
 
+class MeaningOverride(PhrasebookModel):
+    """The wording of an entry as a meaning, where its target names its own language.
+
+    "Ich lerne noch Deutsch" is right for a learner of German, but it is not the meaning of
+    "日本語はまだ勉強中です".
+    """
+
+    meaning: Text
+    example_meaning: Text
+    dialogue_meaning: Text
+
+
+# By language tag, then by phrase id.
+MEANING_OVERRIDES = TypeAdapter(dict[str, dict[str, MeaningOverride]]).validate_json(
+    (Path(__file__).parent / "meaning_overrides.json").read_bytes()
+)
+
+
 def are_compatible(first: Gender | None, second: Gender | None) -> bool:
     return first is None or second is None or first == second
 
@@ -99,9 +117,19 @@ def get_phrasebook(language_tag: str) -> Phrasebook | None:
     return load_phrasebook(language_tag) if language_tag in PHRASEBOOK_PATHS else None
 
 
+@cache
 def get_base_phrasebook(base_lang: str) -> Phrasebook:
     """Return the phrasebook that supplies meanings: `base_lang`'s, or else the English one."""
-    return get_phrasebook(base_lang) or load_phrasebook(FALLBACK_LANGUAGE_TAG)
+    phrasebook = get_phrasebook(base_lang) or load_phrasebook(FALLBACK_LANGUAGE_TAG)
+    phrasebook = phrasebook.model_copy(deep=True)
+    for phrase_id, override in MEANING_OVERRIDES.get(base_lang, {}).items():
+        entry = phrasebook.phrases[phrase_id]
+        entry.target, entry.example, entry.variants = override.meaning, override.example_meaning, ()
+        for situation in phrasebook.situations.values():
+            for line in situation.dialogue:
+                if line.reply_phrase_id == phrase_id:
+                    line.target = override.dialogue_meaning
+    return phrasebook
 
 
 @cache
