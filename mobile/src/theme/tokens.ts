@@ -85,6 +85,7 @@ export const textVariants = {
   phrase: { fontSize: 26, weight: 800 },
   heading: { fontSize: 22, weight: 900 },
   cardTitle: { fontSize: 17, weight: 800 },
+  button: { fontSize: 16, weight: 800 },
   body: { fontSize: 16, weight: 600 },
   label: { fontSize: 14, weight: 800 },
   small: { fontSize: 14, weight: 600 },

@@ -1,0 +1,36 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Text } from './Text';
+
+export interface FieldFrameProps {
+  label: string;
+  hint?: string;
+  /** Replaces `hint`. */
+  error?: string;
+}
+
+/** The label above a form control, and its hint or error below. */
+export function FieldFrame({
+  label,
+  hint,
+  error,
+  children,
+}: PropsWithChildren<FieldFrameProps>): ReactNode {
+  return (
+    <View className="gap-1.5">
+      <Text variant="label">{label}</Text>
+      {children}
+      {error && (
+        <Text role="alert" aria-live="polite" variant="small" color="danger-text">
+          {error}
+        </Text>
+      )}
+      {hint && !error && (
+        <Text variant="small" color="muted">
+          {hint}
+        </Text>
+      )}
+    </View>
+  );
+}

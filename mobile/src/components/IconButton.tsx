@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { Pressable } from 'react-native';
+
+import { getSurfaceColors, type Appearance } from '@/theme/surfaces';
+import type { Tone } from '@/theme/tokens';
+import { useTheme } from '@/theme/useTheme';
+
+import { Icon, type IconName } from './Icon';
+
+interface IconButtonProps {
+  icon: IconName;
+  /** What a screen reader says. */
+  label: string;
+  onPress: () => void;
+  /** Omit for a bare icon. */
+  appearance?: Appearance;
+  tone?: Tone;
+  size?: number;
+  isDisabled?: boolean;
+}
+
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  appearance,
+  tone,
+  size = 44,
+  isDisabled = false,
+}: IconButtonProps): ReactNode {
+  const { colors } = useTheme();
+  const surface = appearance && getSurfaceColors(isDisabled ? 'inset' : appearance, tone);
+  const bareColor = tone ? (`${tone}-text` as const) : 'muted';
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={onPress}
+      disabled={isDisabled}
+      className="items-center justify-center rounded-full border-line active:opacity-60"
+      style={{
+        width: size,
+        height: size,
+        backgroundColor: surface && colors[surface.background],
+        borderWidth: appearance === 'surface' ? 2 : 0,
+      }}
+    >
+      <Icon
+        name={icon}
+        size={size * (surface ? 0.38 : 0.46)}
+        color={surface?.content ?? bareColor}
+      />
+    </Pressable>
+  );
+}

@@ -1,0 +1,48 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { Tone } from '@/theme/tokens';
+import { useTheme } from '@/theme/useTheme';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface NoticeProps extends PropsWithChildren {
+  tone?: Tone;
+  icon?: IconName;
+  title?: string;
+  message: string;
+}
+
+/** A tinted box for a tip, a warning or an error. `children` are its actions. */
+export function Notice({
+  tone = 'info',
+  icon = 'circle-info',
+  title,
+  message,
+  children,
+}: NoticeProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View
+      role={tone === 'danger' ? 'alert' : undefined}
+      className="gap-3 rounded-input p-3.5"
+      style={{ backgroundColor: colors[`${tone}-tint`] }}
+    >
+      <View className="flex-row gap-2.5">
+        <View className="pt-0.5">
+          <Icon name={icon} size={15} color={`${tone}-text`} />
+        </View>
+        <View className="flex-1 gap-0.5">
+          {title && (
+            <Text variant="label" color={`${tone}-text`}>
+              {title}
+            </Text>
+          )}
+          <Text variant="small">{message}</Text>
+        </View>
+      </View>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,28 @@
+import 'intl-pluralrules';
+
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import { en } from './locales/en';
+import type { UiLocale } from './uiLocales';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  lng: 'en',
+  fallbackLng: 'en',
+  resources: { en: { translation: en } },
+  initAsync: false,
+  // React Native renders text, never markup.
+  interpolation: { escapeValue: false },
+});
+
+export function applyLocale(locale: UiLocale): void {
+  void i18n.changeLanguage(locale);
+}

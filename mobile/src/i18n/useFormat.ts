@@ -1,0 +1,35 @@
+import { parseISO } from 'date-fns/parseISO';
+import { useMemo } from 'react';
+
+import { useTheme } from '@/theme/useTheme';
+
+import { capitalizeName, getLanguageName } from './languageNames';
+
+export interface Formatters {
+  formatNumber: (value: number) => string;
+  /** Formats a ratio between 0 and 1. */
+  formatPercent: (ratio: number) => string;
+  /** Takes an instant, or an ISO string; a date without a time is a local calendar date. */
+  formatDate: (date: Date | number | string, options?: Intl.DateTimeFormatOptions) => string;
+  /** The language's name as it stands inside a sentence. */
+  formatLanguageName: (tag: string) => string;
+  /** The language's name as a label of its own. */
+  formatLanguageLabel: (tag: string) => string;
+}
+
+export function useFormat(): Formatters {
+  const { locale } = useTheme();
+  return useMemo(
+    () => ({
+      formatNumber: (value) => value.toLocaleString(locale),
+      formatPercent: (ratio) => ratio.toLocaleString(locale, { style: 'percent' }),
+      formatDate: (date, options = { dateStyle: 'medium' }) =>
+        new Intl.DateTimeFormat(locale, options).format(
+          typeof date === 'string' ? parseISO(date) : date,
+        ),
+      formatLanguageName: (tag) => getLanguageName(tag, locale),
+      formatLanguageLabel: (tag) => capitalizeName(getLanguageName(tag, locale), locale),
+    }),
+    [locale],
+  );
+}
