@@ -1,0 +1,1 @@
+export { EditPhraseScreen as default } from '@/features/phrases/EditPhraseScreen';

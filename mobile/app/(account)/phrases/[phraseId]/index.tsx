@@ -1,0 +1,1 @@
+export { PhraseDetailScreen as default } from '@/features/phrases/PhraseDetailScreen';

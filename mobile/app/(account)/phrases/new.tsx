@@ -1,0 +1,1 @@
+export { NewPhraseScreen as default } from '@/features/phrases/NewPhraseScreen';

@@ -1,0 +1,1 @@
+export { UnsyncedChangesScreen as default } from '@/features/sync/UnsyncedChangesScreen';

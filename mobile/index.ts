@@ -1,0 +1,9 @@
+import { registerApp } from '@/registerApp';
+import { createDeviceServices } from '@/services/deviceServices';
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) {
+  throw new Error("EXPO_PUBLIC_API_URL must hold the server's address when the app is bundled");
+}
+
+registerApp(createDeviceServices(apiUrl.replace(/\/$/, '')));

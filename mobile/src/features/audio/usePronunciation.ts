@@ -1,0 +1,69 @@
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+
+import { useFormat } from '@/i18n/useFormat';
+import { useServices } from '@/providers/servicesContext';
+import { showToast } from '@/stores/toastStore';
+
+const NORMAL_RATE = 1;
+const SLOW_RATE = 0.6;
+
+export interface Pronounceable {
+  text: string;
+  language: string;
+  /** The partner's recording, which plays in place of the synthetic voice. */
+  recordingId?: string | null;
+}
+
+interface PlayOptions {
+  isSlow?: boolean;
+  /** The user did not ask for it, so a missing voice goes unmentioned. */
+  isAutomatic?: boolean;
+}
+
+interface Pronunciation {
+  /** Resolves when the playback ends. Never rejects: it tells the user of a failure itself. */
+  play: (source: Pronounceable, options?: PlayOptions) => Promise<void>;
+  isPlaying: boolean;
+}
+
+/** Plays pronunciations, and stops the current one when its component unmounts. */
+export function usePronunciation(): Pronunciation {
+  const { t } = useTranslation();
+  const { formatLanguageName } = useFormat();
+  const { speech } = useServices();
+  const activeCount = useRef(0);
+  const [isPlaying, setIsPlaying] = useState(false);
+
+  useEffect(
+    () => () => {
+      if (activeCount.current > 0) {
+        void speech.stop();
+      }
+    },
+    [speech],
+  );
+
+  const play = useCallback(
+    async ({ text, language }: Pronounceable, { isSlow, isAutomatic }: PlayOptions = {}) => {
+      activeCount.current += 1;
+      setIsPlaying(true);
+      try {
+        const outcome = await speech.speak(text, language, isSlow ? SLOW_RATE : NORMAL_RATE);
+        if (outcome === 'no_voice' && !isAutomatic) {
+          const key = Platform.OS === 'ios' ? 'audio.noVoiceIos' : 'audio.noVoiceAndroid';
+          showToast('info', t(key, { language: formatLanguageName(language) }));
+        }
+      } catch {
+        showToast('error', t('audio.failed'));
+      } finally {
+        activeCount.current -= 1;
+        setIsPlaying(activeCount.current > 0);
+      }
+    },
+    [formatLanguageName, speech, t],
+  );
+
+  return { play, isPlaying };
+}

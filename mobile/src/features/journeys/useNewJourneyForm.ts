@@ -1,0 +1,62 @@
+import { useMutation } from '@tanstack/react-query';
+import { useFormik, type FormikErrors, type FormikProps } from 'formik';
+import { useTranslation } from 'react-i18next';
+
+import { MAX_JOURNEY_NAME_LENGTH, type DailyGoal } from '@/domain/journeys';
+import { selectJourney } from '@/features/account/accountState';
+import { useFormat } from '@/i18n/useFormat';
+import { validateName } from '@/i18n/validation';
+import { useAccount } from '@/providers/accountContext';
+import { createJourney } from '@/storage/journeys';
+import { useTheme } from '@/theme/useTheme';
+
+export interface NewJourneyValues {
+  targetLang: string;
+  baseLang: string;
+  partnerName: string;
+  dailyGoalMin: DailyGoal;
+}
+
+interface NewJourneyForm {
+  form: FormikProps<NewJourneyValues>;
+  isSaving: boolean;
+}
+
+/** Creates a journey and makes it the active one. */
+export function useNewJourneyForm(onCreated?: () => void): NewJourneyForm {
+  const { t } = useTranslation();
+  const { locale } = useTheme();
+  const { formatLanguageLabel } = useFormat();
+  const { store } = useAccount();
+
+  function validateValues(values: NewJourneyValues): FormikErrors<NewJourneyValues> {
+    const errors: FormikErrors<NewJourneyValues> = {};
+    if (!values.targetLang) {
+      errors.targetLang = t('onboarding.journey.targetRequired');
+    } else if (values.targetLang === values.baseLang) {
+      errors.baseLang = t('onboarding.journey.sameLanguage');
+    }
+    const nameError = validateName(values.partnerName);
+    return nameError ? { ...errors, partnerName: nameError } : errors;
+  }
+
+  const { mutate, isPending, isSuccess } = useMutation({
+    mutationFn: async (values: NewJourneyValues) => {
+      const partnerName = values.partnerName.trim() || null;
+      const fullName = partnerName
+        ? t('onboarding.journey.defaultName', { name: partnerName })
+        : formatLanguageLabel(values.targetLang);
+      const name = [...fullName].slice(0, MAX_JOURNEY_NAME_LENGTH).join('');
+      const journey = await createJourney(store, { ...values, partnerName, name });
+      await selectJourney(store, journey.id);
+    },
+    onSuccess: onCreated,
+  });
+
+  const form = useFormik<NewJourneyValues>({
+    initialValues: { targetLang: '', baseLang: locale, partnerName: '', dailyGoalMin: 10 },
+    validate: validateValues,
+    onSubmit: (values) => mutate(values),
+  });
+  return { form, isSaving: isPending || isSuccess };
+}

@@ -1,0 +1,57 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { readAccountState } from '@/features/account/accountState';
+import { useProfileSync } from '@/features/account/useProfile';
+import { OnboardingGate } from '@/features/onboarding/OnboardingGate';
+import { FirstSyncScreen } from '@/features/sync/FirstSyncScreen';
+import { useSyncTriggers } from '@/features/sync/useSyncTriggers';
+import { AccountContext, AccountStateContext } from '@/providers/accountContext';
+import { useLocalQuery } from '@/providers/queries';
+import { useAccountStore } from '@/stores/accountStore';
+
+import { STACK_OPTIONS } from './stackOptions';
+import { useClockRefresh } from './useClockRefresh';
+
+function AccountNavigator(): ReactNode {
+  useSyncTriggers();
+  useProfileSync();
+  useClockRefresh();
+  const { data: state, error } = useLocalQuery(
+    ['accountState'],
+    ['documents', 'journeys', 'syncState'],
+    readAccountState,
+  );
+  if (error) {
+    throw error;
+  }
+  if (state === undefined) {
+    return null;
+  }
+  // Onboarding waits for the first sync, so that a second device creates no duplicate journey.
+  if (state === null) {
+    return <FirstSyncScreen />;
+  }
+  return (
+    <AccountStateContext value={state}>
+      <OnboardingGate>
+        <Stack screenOptions={STACK_OPTIONS} />
+      </OnboardingGate>
+    </AccountStateContext>
+  );
+}
+
+export function AccountLayout(): ReactNode {
+  const account = useAccountStore((state) => state.account);
+  if (!account) {
+    return null;
+  }
+  return (
+    <AccountContext value={account}>
+      <QueryClientProvider client={account.queryClient}>
+        <AccountNavigator />
+      </QueryClientProvider>
+    </AccountContext>
+  );
+}

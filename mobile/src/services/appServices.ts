@@ -1,0 +1,20 @@
+import type { DatabaseFiles } from '@/storage/sqlDatabase';
+
+import type { Network } from './network';
+import type { SecureStorage } from './secureStorage';
+import type { SignInBrowser } from './signInBrowser';
+import type { Speech } from './speech';
+import type { ApplySystemAppearance } from './systemAppearance';
+
+/** Everything that differs between a phone, the browser preview and a test. */
+export interface AppServices {
+  /** The server's address, without a trailing slash. */
+  apiUrl: string;
+  applySystemAppearance: ApplySystemAppearance;
+  createUuid: () => string;
+  databaseFiles: DatabaseFiles;
+  network: Network;
+  secureStorage: SecureStorage;
+  signInBrowser: SignInBrowser;
+  speech: Speech;
+}

@@ -1,0 +1,23 @@
+import { randomUUID } from 'expo-crypto';
+
+import { expoSqliteFiles } from '@/storage/expoSqliteFiles';
+
+import type { AppServices } from './appServices';
+import { deviceNetwork } from './network';
+import { deviceSecureStorage } from './secureStorage';
+import { deviceSignInBrowser } from './signInBrowser';
+import { deviceSpeech } from './speech';
+import { applyDeviceAppearance } from './systemAppearance';
+
+export function createDeviceServices(apiUrl: string): AppServices {
+  return {
+    apiUrl,
+    applySystemAppearance: applyDeviceAppearance,
+    createUuid: randomUUID,
+    databaseFiles: expoSqliteFiles,
+    network: deviceNetwork,
+    secureStorage: deviceSecureStorage,
+    signInBrowser: deviceSignInBrowser,
+    speech: deviceSpeech,
+  };
+}
