@@ -91,7 +91,7 @@ export function installFakeServer({ user, entitlement }) {
   };
 
   axios.defaults.adapter = async (config) => {
-    const url = new URL(config.url, config.baseURL);
+    const url = new URL(config.url);
     const line = `${config.method.toUpperCase()} ${url.pathname}`;
     const route = Object.keys(server.handlers).find((key) => matchesRoute(key, line));
     if (!route || !server.isReachable) {

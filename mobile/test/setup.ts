@@ -4,3 +4,7 @@ jest.mock('react-native-worklets', () => jest.requireActual('react-native-workle
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
+jest.mock('expo-localization', () => ({
+  useLocales: jest.fn(() => [{ languageCode: 'en' }]),
+  getCalendars: jest.fn(() => [{ timeZone: 'UTC' }]),
+}));
