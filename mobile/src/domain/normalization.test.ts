@@ -43,3 +43,10 @@ test('any target is a correct answer to itself', () => {
   const property = fc.property(anyText, (target) => isAnswerCorrect(target, { target }, 'ja'));
   fc.assert(property, PROPERTY_OPTIONS);
 });
+
+test('ASCII text normalizes alike with and without a non-ASCII character', () => {
+  const property = fc.property(fc.string(), (text) => {
+    expect(normalizeText(text)).toBe(normalizeText(`${text}。`));
+  });
+  fc.assert(property, PROPERTY_OPTIONS);
+});

@@ -52,8 +52,13 @@ const LETTER_FOLDS: Record<string, string> = {
 };
 const FOLDED_LETTER = new RegExp(`[${Object.keys(LETTER_FOLDS).join('')}]`, 'g');
 
+const PRINTABLE_ASCII = /^[ -~]*$/;
+
 /** Reduces `text` to what typed answers, puzzle tiles and searches compare. */
 export function normalizeText(text: string): string {
+  // Most meanings and tips are ASCII, and a first sync normalizes tens of thousands of them.
+  if (PRINTABLE_ASCII.test(text)) return text.toLowerCase().replace(/[^a-z0-9]/g, '');
+
   const letters = text
     .replace(LEGACY_SEQUENCE, (sequence) => LETTERS_BY_LEGACY_CONSONANT[sequence.charAt(0)] ?? '')
     .normalize('NFKD')

@@ -57,7 +57,7 @@ export function countCodePoints(text: string): number {
 const UNSTORABLE_CHARACTER = /[\0\p{Cs}]/gu;
 
 function cleanText(text: string | null | undefined): string {
-  return (text ?? '').replace(UNSTORABLE_CHARACTER, '').trim();
+  return (text ?? '').replace(UNSTORABLE_CHARACTER, '').replace(/\r\n?/g, '\n').trim();
 }
 
 /** Trims every field, turns empty optional fields into null and removes repeated tags. */

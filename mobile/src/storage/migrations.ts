@@ -1,4 +1,5 @@
 import { runInTransaction, type SqlDatabase } from './sqlDatabase';
+import { buildTotalsTableSql } from './totalsTable';
 
 export type TableName =
   | 'journeys'
@@ -117,6 +118,33 @@ export const MIGRATIONS: string[] = [
     cursor INTEGER NOT NULL,
     hasCompletedPull INTEGER NOT NULL
   );`,
+
+  `DROP INDEX learnedPhrases;
+  DROP INDEX sessionsByDate;
+  CREATE INDEX speedScores ON sessions (journeyId, correct) WHERE mode = 'speed' AND isFinished;
+  ${buildTotalsTableSql({
+    name: 'phraseTotals',
+    sourceTable: 'phrases',
+    keyColumns: ['journeyId'],
+    sums: { total: '1', learned: 'source.reps >= 2', puzzle: 'source.isPuzzleWord' },
+  })}
+  ${buildTotalsTableSql({
+    name: 'dayTotals',
+    sourceTable: 'sessions',
+    keyColumns: ['journeyId', 'localDate'],
+    sums: {
+      answerCount: 'source.total',
+      answerXp: 'source.xp',
+      activeSeconds: 'source.activeSeconds',
+      finishedDailyCount: "source.mode = 'daily' AND source.isFinished",
+    },
+  })}
+  ${buildTotalsTableSql({
+    name: 'modeTotals',
+    sourceTable: 'sessions',
+    keyColumns: ['journeyId', 'mode'],
+    sums: { correct: 'source.correct', total: 'source.total' },
+  })}`,
 ];
 
 export async function migrateDatabase(database: SqlDatabase, migrations: string[]): Promise<void> {

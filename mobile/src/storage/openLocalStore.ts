@@ -5,6 +5,9 @@ import type { DatabaseFiles } from './sqlDatabase';
 
 export type LocalStoreOptions = StoreEnvironment & { databaseFiles: DatabaseFiles; userId: string };
 
+// With the default 2 MB page cache, an import or a first sync spills to disk mid-transaction.
+const CONNECTION_SETTINGS = 'PRAGMA cache_size = -16000; PRAGMA temp_store = MEMORY';
+
 function getDatabaseName(userId: string): string {
   return `user-${userId}.db`;
 }
@@ -14,6 +17,7 @@ export async function openLocalStore(options: LocalStoreOptions): Promise<LocalS
   const { databaseFiles, userId, ...environment } = options;
   const database = await databaseFiles.open(getDatabaseName(userId));
   try {
+    await database.execute(CONNECTION_SETTINGS);
     await migrateDatabase(database, MIGRATIONS);
     await database.run(
       'INSERT OR IGNORE INTO syncState (id, deviceId, cursor, hasCompletedPull) VALUES (1, ?, 0, 0)',

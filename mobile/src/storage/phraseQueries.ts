@@ -87,11 +87,9 @@ export async function listTags(reader: Reader, journeyId: string): Promise<strin
 
 export async function getPhraseCounts(reader: Reader, journeyId: string): Promise<PhraseCounts> {
   const [counts] = await reader.getAll<PhraseCounts>(
-    `SELECT
-       (SELECT count(*) FROM phrases WHERE journeyId = ?1) AS total,
-       (SELECT count(*) FROM phrases WHERE journeyId = ?1 AND dueAt <= ?2) AS due,
-       (SELECT count(*) FROM phrases WHERE journeyId = ?1 AND reps >= 2) AS learned,
-       (SELECT count(*) FROM phrases WHERE journeyId = ?1 AND isPuzzleWord) AS puzzle`,
+    `SELECT total, learned, puzzle,
+       (SELECT count(*) FROM phrases WHERE journeyId = ?1 AND dueAt <= ?2) AS due
+     FROM phraseTotals WHERE journeyId = ?1`,
     [journeyId, reader.getNow().toISOString()],
   );
   return counts ?? { total: 0, due: 0, learned: 0, puzzle: 0 };

@@ -148,7 +148,7 @@ export function deletePhrase(store: LocalStore, phraseId: string): Promise<void>
 async function getRemainingCapacity(reader: Reader, journeyId: string): Promise<number> {
   const limit = (await getEntitlement(reader))?.limits.phrasesPerJourney ?? null;
   if (limit === null) return Infinity;
-  const sql = 'SELECT count(*) FROM phrases WHERE journeyId = ?';
+  const sql = 'SELECT total FROM phraseTotals WHERE journeyId = ?';
   return Math.max(0, limit - (await getNumber(reader, sql, [journeyId])));
 }
 

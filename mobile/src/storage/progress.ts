@@ -27,10 +27,9 @@ type DayRecord = { date: string; xp: number; activeSeconds: number; isDailyDone:
 
 // The bonus is derived per date, so two devices that both finish daily practice earn it once.
 const PRACTICE_DAYS = `
-  SELECT journeyId, localDate AS date, sum(activeSeconds) AS activeSeconds,
-    max(mode = 'daily' AND isFinished) AS isDailyDone,
-    sum(xp) + ${DAILY_BONUS_XP} * max(mode = 'daily' AND isFinished) AS xp
-  FROM sessions WHERE total > 0 GROUP BY journeyId, localDate`;
+  SELECT journeyId, localDate AS date, activeSeconds, finishedDailyCount > 0 AS isDailyDone,
+    answerXp + ${DAILY_BONUS_XP} * (finishedDailyCount > 0) AS xp
+  FROM dayTotals WHERE answerCount > 0`;
 
 function buildPracticeDay(date: string, record: DayRecord | undefined): PracticeDay {
   return {
@@ -88,16 +87,15 @@ export async function getJourneyStats(reader: Reader, journeyId: string): Promis
 
 /** Whether any journey was practised today. */
 export async function hasPractisedToday(reader: Reader): Promise<boolean> {
-  const sql = `SELECT count(*) FROM sessions
-    WHERE journeyId IN (SELECT id FROM journeys) AND localDate = ? AND total > 0`;
+  const sql = `SELECT count(*) FROM (${PRACTICE_DAYS})
+    WHERE journeyId IN (SELECT id FROM journeys) AND date = ?`;
   return (await getNumber(reader, sql, [getToday(reader)])) > 0;
 }
 
 /** Answer totals of each mode that has been played. */
 export function listModeAccuracy(reader: Reader, journeyId: string): Promise<ModeAccuracy[]> {
   return reader.getAll(
-    `SELECT mode, sum(correct) AS correct, sum(total) AS total FROM sessions
-     WHERE journeyId = ? AND total > 0 GROUP BY mode`,
+    'SELECT mode, correct, total FROM modeTotals WHERE journeyId = ? AND total > 0 ORDER BY mode',
     [journeyId],
   );
 }

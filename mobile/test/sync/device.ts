@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { Agent } from 'node:http';
 
 import axios, { AxiosError, type InternalAxiosRequestConfig } from 'axios';
 
@@ -15,11 +16,13 @@ export type Fault = 'none' | 'lostRequest' | 'lostResponse';
 type AccountOptions = { email?: string; isPremium?: boolean };
 
 const sendRequest = axios.getAdapter('http');
+// Without keep-alive: a connection that the server closed while idle would be an unplanned fault.
+const CONNECTION_OPTIONS = { httpAgent: new Agent(), proxy: false as const };
 
 export async function signIn(options: AccountOptions = {}) {
   const email = options.email ?? `${randomUUID()}@example.com`;
   const url = `${process.env.TEST_SERVER_URL}/dev/accounts`;
-  const { data } = await axios.post<SignInResponse>(url, { ...options, email }, { proxy: false });
+  const { data } = await axios.post<SignInResponse>(url, { ...options, email }, CONNECTION_OPTIONS);
   return { email, token: data.token, userId: data.user.id };
 }
 
@@ -64,7 +67,7 @@ export async function openDevice(
       baseURL: process.env.TEST_SERVER_URL,
       auth: () => network.token,
       throwOnError: true,
-      proxy: false,
+      ...CONNECTION_OPTIONS,
       adapter,
     }),
     /** One sync attempt. The engine is stopped afterwards, so nothing syncs in the background. */
