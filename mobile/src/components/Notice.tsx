@@ -12,6 +12,8 @@ interface NoticeProps extends PropsWithChildren {
   icon?: IconName;
   title?: string;
   message: string;
+  /** The language of `message`, when it is not the interface's. */
+  language?: string;
 }
 
 /** A tinted box for a tip, a warning or an error. `children` are its actions. */
@@ -20,6 +22,7 @@ export function Notice({
   icon = 'circle-info',
   title,
   message,
+  language,
   children,
 }: NoticeProps): ReactNode {
   const { colors } = useTheme();
@@ -39,7 +42,9 @@ export function Notice({
               {title}
             </Text>
           )}
-          <Text variant="small">{message}</Text>
+          <Text variant="small" language={language}>
+            {message}
+          </Text>
         </View>
       </View>
       {children}

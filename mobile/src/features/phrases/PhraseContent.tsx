@@ -12,13 +12,13 @@ export type PhraseLanguages = Pick<Journey, 'targetLang' | 'baseLang'>;
 
 interface PhraseContentProps {
   phrase: PhraseDraft & { recordingId?: string | null };
-  languages: PhraseLanguages;
+  languages: PhraseLanguages & { tipLang?: string };
 }
 
 /** All of a phrase's text, with its play buttons. Place it in a Card. */
 export function PhraseContent({ phrase, languages }: PhraseContentProps): ReactNode {
   const { t } = useTranslation();
-  const { targetLang, baseLang } = languages;
+  const { targetLang, baseLang, tipLang } = languages;
   const source = { text: phrase.target, language: targetLang, recordingId: phrase.recordingId };
   return (
     <View className="gap-3">
@@ -70,6 +70,7 @@ export function PhraseContent({ phrase, languages }: PhraseContentProps): ReactN
           icon="lightbulb"
           title={t('phrases.goodToKnow')}
           message={phrase.tip}
+          language={tipLang}
         />
       )}
     </View>

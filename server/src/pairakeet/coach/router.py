@@ -12,7 +12,7 @@ from pairakeet.sync.dependencies import OwnedJourney
 from pairakeet.sync.journeys import get_usable_journey
 
 HISTORY_PAGE_SIZE = 20
-MAX_CURSOR = 2**53 - 1
+MAX_SEQUENCE_NUMBER = 2**53 - 1
 
 router = APIRouter(tags=["coach"])
 
@@ -41,6 +41,6 @@ async def get_coach_status(
 async def get_coach_history(
     journey: OwnedJourney,
     session: DbSession,
-    cursor: Annotated[int | None, Query(ge=0, le=MAX_CURSOR)] = None,
+    before: Annotated[int | None, Query(ge=0, le=MAX_SEQUENCE_NUMBER)] = None,
 ) -> CoachHistoryPage:
-    return await load_history_page(session, journey.id, HISTORY_PAGE_SIZE, cursor)
+    return await load_history_page(session, journey.id, HISTORY_PAGE_SIZE, before)

@@ -51,6 +51,8 @@ CoachReply = Annotated[
 class CoachExchange(CamelModel):
     id: UUID
     journey_id: UUID
+    sequence_number: int
+    """Greater for a later exchange."""
     text: str
     reply: CoachReply
     created_at: Timestamp
@@ -71,5 +73,5 @@ class CoachAnswer(CamelModel):
 class CoachHistoryPage(CamelModel):
     exchanges: list[CoachExchange]
     """Newest first."""
-    next_cursor: int | None
-    """Pass it as `cursor` for the next older page. Null on the last page."""
+    has_more: bool
+    """For the next older page, pass the last exchange's `sequenceNumber` as `before`."""

@@ -33,7 +33,7 @@ async def answer_question(
 ) -> CoachExchange:
     message_key = (journey.id, question.message_id)
     if await session.get(CoachMessage, message_key) is None:
-        history = await load_history_page(session, journey.id, CONTEXT_EXCHANGE_COUNT, cursor=None)
+        history = await load_history_page(session, journey.id, CONTEXT_EXCHANGE_COUNT, before=None)
         async with reserve_question(session, user) as reservation:
             reply = await create_reply(model, user, journey, question.text, history.exchanges)
             is_inserted = await insert_message(session, question, reply)
@@ -75,7 +75,7 @@ async def insert_message(session: AsyncSession, question: CoachQuestion, reply: 
 
 
 async def load_history_page(
-    session: AsyncSession, journey_id: UUID, page_size: int, cursor: int | None
+    session: AsyncSession, journey_id: UUID, page_size: int, before: int | None
 ) -> CoachHistoryPage:
     statement = (
         select(CoachMessage)
@@ -83,11 +83,10 @@ async def load_history_page(
         .order_by(CoachMessage.sequence_number.desc())
         .limit(page_size + 1)
     )
-    if cursor is not None:
-        statement = statement.where(CoachMessage.sequence_number < cursor)
+    if before is not None:
+        statement = statement.where(CoachMessage.sequence_number < before)
     messages = (await session.scalars(statement)).all()
-    page = messages[:page_size]
     return CoachHistoryPage(
-        exchanges=[CoachExchange.model_validate(message) for message in page],
-        next_cursor=page[-1].sequence_number if len(messages) > page_size else None,
+        exchanges=[CoachExchange.model_validate(message) for message in messages[:page_size]],
+        has_more=len(messages) > page_size,
     )
