@@ -8,16 +8,13 @@ from dev.databases import create_temporary_database
 from dev.fakes import OutboxMailer, OutboxPushSender
 from dev.services import create_dev_services
 from pairakeet.app import create_app
-from pairakeet.auth.sessions import issue_token
-from pairakeet.billing.service import grant_premium
 from pairakeet.clock import get_now
 from pairakeet.database import Database
 from pairakeet.integrations.language_model import OpenAiCompatibleModel
 from pairakeet.migrate import migrate_database
 from pairakeet.models import metadata
 from pairakeet.settings import Settings
-from pairakeet.users.models import User
-from tests.accounts import Account
+from tests.accounts import Account, insert_user
 from tests.couples import link_accounts
 from tests.model_server import run_model_server
 
@@ -87,15 +84,8 @@ def client(create_client):
 
 @pytest.fixture
 def create_account(database, settings, create_client):
-    async def create(*, is_premium=False, **user_fields):
-        defaults = {"email": f"{secrets.token_hex(6)}@example.com", "display_name": "Sam"}
-        user = User(**defaults | user_fields)
-        async with database.create_session.begin() as session:
-            session.add(user)
-            await session.flush()
-            token = await issue_token(session, settings, user.id)
-            if is_premium:
-                await grant_premium(session, user.id, expires_at=None)
+    async def create(**options):
+        user, token = await insert_user(database, settings, **options)
         return Account(user, token, create_client(token))
 
     return create

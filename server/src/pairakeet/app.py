@@ -1,6 +1,8 @@
+import os
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
+import structlog
 from fastapi import FastAPI
 from fastapi.staticfiles import StaticFiles
 from pydantic.alias_generators import to_camel
@@ -24,6 +26,8 @@ from pairakeet.settings import Settings
 from pairakeet.sync.router import router as sync_router
 from pairakeet.users.router import router as users_router
 
+logger = structlog.get_logger()
+
 ROUTERS = [
     sync_router,
     auth_router,
@@ -44,8 +48,10 @@ ROUTERS = [
 async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     services: Services = app.state.services
     async with app.state.event_hub.run():
+        logger.info("worker_started", pid=os.getpid())
         yield
     await services.database.engine.dispose()
+    logger.info("worker_stopped", pid=os.getpid())
 
 
 def create_api() -> FastAPI:
