@@ -37,6 +37,8 @@ class Database:
             get_driver_url(url),
             pool_size=pool_size,
             max_overflow=0,
+            # After PostgreSQL restarts, no request is given a dead connection.
+            pool_pre_ping=True,
             # Parameters hold users' text, and exceptions are logged.
             hide_parameters=True,
             connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
