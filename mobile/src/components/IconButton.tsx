@@ -6,9 +6,11 @@ import type { Tone } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 
 import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
 
 interface IconButtonProps {
-  icon: IconName;
+  /** An icon, or a few characters that stand in for one. */
+  icon: IconName | { text: string };
   /** What a screen reader says. */
   label: string;
   onPress: () => void;
@@ -30,7 +32,7 @@ export function IconButton({
 }: IconButtonProps): ReactNode {
   const { colors } = useTheme();
   const surface = appearance && getSurfaceColors(isDisabled ? 'inset' : appearance, tone);
-  const bareColor = tone ? (`${tone}-text` as const) : 'muted';
+  const color = surface?.content ?? (tone ? (`${tone}-text` as const) : 'muted');
   return (
     <Pressable
       role="button"
@@ -45,11 +47,13 @@ export function IconButton({
         borderWidth: appearance === 'surface' ? 2 : 0,
       }}
     >
-      <Icon
-        name={icon}
-        size={size * (surface ? 0.38 : 0.46)}
-        color={surface?.content ?? bareColor}
-      />
+      {typeof icon === 'string' ? (
+        <Icon name={icon} size={size * (surface ? 0.38 : 0.46)} color={color} />
+      ) : (
+        <Text variant="label" color={color} language="en" maxFontSizeMultiplier={1}>
+          {icon.text}
+        </Text>
+      )}
     </Pressable>
   );
 }

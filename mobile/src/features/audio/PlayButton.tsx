@@ -17,7 +17,7 @@ export function PlayButton({ isSlow, isProminent, ...source }: PlayButtonProps):
   const normalIcon = source.recordingId ? 'microphone-lines' : 'volume-high';
   return (
     <IconButton
-      icon={isSlow ? 'gauge-simple' : normalIcon}
+      icon={isSlow ? { text: '0.6×' } : normalIcon}
       label={t(isSlow ? 'audio.playSlowly' : 'audio.play', { text: source.text })}
       tone={source.recordingId ? 'partner' : 'info'}
       appearance={Boolean(isProminent) === isPlaying ? 'tint' : 'fill'}
