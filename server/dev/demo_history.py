@@ -11,7 +11,14 @@ from zoneinfo import ZoneInfo
 from pydantic import TypeAdapter
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dev.operations import JsonObject, build_journey, build_phrase, build_review, build_session
+from dev.operations import (
+    JsonObject,
+    build_journey,
+    build_lesson_progress,
+    build_phrase,
+    build_review,
+    build_session,
+)
 from pairakeet.billing.plans import FREE_LIMITS
 from pairakeet.clock import get_now
 from pairakeet.sync.push import push_operations
@@ -32,6 +39,10 @@ async def add_demo_history(session: AsyncSession, user: User) -> None:
         journey,
         *_build_phrases(journey["entityId"], now),
         *_build_sessions(journey["entityId"], now),
+        build_lesson_progress(
+            journey["entityId"], lessonId="love", completedCount=10, isCompleted=True
+        ),
+        build_lesson_progress(journey["entityId"], lessonId="dinner-parents", completedCount=3),
     ]
     operations = TypeAdapter(list[SyncOperation]).validate_python(history)
     await push_operations(session, user.id, uuid4(), operations, FREE_LIMITS)

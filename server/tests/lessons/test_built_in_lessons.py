@@ -69,6 +69,15 @@ async def test_a_lesson_follows_the_coach_profile(account, gender, expected_verb
     assert expected_verb in lesson["phrases"][0]["target"].split()
 
 
+async def test_a_lesson_phrase_lists_its_gender_variants(account):
+    variants = (await get_lesson(account, targetLang="ar"))["phrases"][0]["variants"]
+
+    assert {variant["listenerGender"]: variant["romanization"] for variant in variants} == {
+        "male": "uḥibbuka",
+        "female": "uḥibbuki",
+    }
+
+
 async def test_an_unknown_lesson_id_is_refused(account):
     assert (await get_lesson(account, "shopping"))["code"] == "invalid_request"
 

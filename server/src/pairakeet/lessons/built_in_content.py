@@ -19,6 +19,7 @@ from pairakeet.lessons.schemas import (
     Lesson,
     LessonPhrase,
     PhraseCard,
+    PhraseVariant,
     PictureDictionary,
     WordSet,
 )
@@ -45,6 +46,13 @@ def build_phrasebook_card(phrasebook: Phrasebook, phrase_id: str, learner: Learn
     )
 
 
+def list_variants(phrasebook: Phrasebook, phrase_id: str) -> list[PhraseVariant]:
+    return [
+        PhraseVariant.model_validate(variant.model_dump(exclude={"reading"}))
+        for variant in phrasebook.phrases[phrase_id].variants
+    ]
+
+
 def build_phrasebook_lesson(
     phrasebook: Phrasebook, situation_id: SituationId, learner: Learner
 ) -> Lesson:
@@ -62,7 +70,9 @@ def build_phrasebook_lesson(
         etiquette_lang=FALLBACK_LANGUAGE_TAG,
         phrases=[
             LessonPhrase(
-                id=phrase_id, **dict(build_phrasebook_card(phrasebook, phrase_id, learner))
+                id=phrase_id,
+                variants=list_variants(phrasebook, phrase_id),
+                **dict(build_phrasebook_card(phrasebook, phrase_id, learner)),
             )
             for phrase_id in situation.phrase_ids
         ],

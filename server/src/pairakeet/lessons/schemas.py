@@ -4,7 +4,7 @@ from uuid import UUID
 from pydantic import Field
 
 from pairakeet.lessons.dictionary_data import WordSetId
-from pairakeet.lessons.phrasebook_data import SituationId, SpeechRegister
+from pairakeet.lessons.phrasebook_data import Gender, SituationId, SpeechRegister
 from pairakeet.schemas import CamelModel, NonBlankText, PhraseDetailText, PhraseText
 
 QuestionText = Annotated[NonBlankText, Field(max_length=1000)]
@@ -30,8 +30,19 @@ class PhraseCard(CamelModel):
     emoji: str | None = None
 
 
+class PhraseVariant(CamelModel):
+    """A phrase's wording for these genders. A gender that is `None` does not affect it."""
+
+    speaker_gender: Gender | None
+    listener_gender: Gender | None
+    target: PhraseText
+    romanization: PhraseDetailText | None
+
+
 class LessonPhrase(PhraseCard):
     id: str
+    variants: list[PhraseVariant] = []
+    """Every gendered wording, which can include the one in `target`."""
 
 
 class DialogueTurn(CamelModel):
