@@ -41,7 +41,7 @@ class PhraseVariant(CamelModel):
 
 class LessonPhrase(PhraseCard):
     id: str
-    variants: list[PhraseVariant] = []
+    variants: list[PhraseVariant] = Field(default_factory=list)
     """Every gendered wording, which can include the one in `target`."""
 
 
