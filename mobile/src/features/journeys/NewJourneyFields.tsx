@@ -3,10 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ChoiceChips } from '@/components/ChoiceChips';
 import { bindTextField, TextField } from '@/components/TextField';
-import { DAILY_GOALS } from '@/domain/journeys';
 
+import { DailyGoalField } from './DailyGoalField';
 import { LanguageField } from './LanguageField';
 import type { NewJourneyValues } from './useNewJourneyForm';
 
@@ -34,12 +33,7 @@ export function NewJourneyFields({ form }: { form: FormikProps<NewJourneyValues>
         autoCorrect={false}
         {...bindTextField(form, 'partnerName')}
       />
-      <ChoiceChips
-        label={t('onboarding.journey.goal')}
-        choices={DAILY_GOALS.map((count) => ({
-          value: count,
-          label: t('common.minutes', { count }),
-        }))}
+      <DailyGoalField
         value={form.values.dailyGoalMin}
         onChange={(goal) => void form.setFieldValue('dailyGoalMin', goal)}
       />
