@@ -4,6 +4,7 @@ import { QueryContent } from '@/components/QueryContent';
 import { Screen } from '@/components/Screen';
 import type { Journey } from '@/domain/journeys';
 import { ReadOnlyNotice } from '@/features/journeys/ReadOnlyNotice';
+import { HomeLessons } from '@/features/lessons/HomeLessons';
 import { usePhraseCounts } from '@/features/phrases/queries';
 import { useJourneyStats } from '@/features/progress/queries';
 import { useAccountState } from '@/providers/accountContext';
@@ -27,6 +28,7 @@ function JourneyHome({ journey }: { journey: Journey }): ReactNode {
         )}
       </QueryContent>
       <ReadOnlyNotice journey={journey} />
+      <HomeLessons journey={journey} />
     </Screen>
   );
 }
