@@ -10,6 +10,7 @@ import { expoSqliteFiles } from '@/storage/expoSqliteFiles';
 
 import { getDevApiUrl } from './apiUrl';
 import { applyBrowserAppearance } from './services/browserAppearance';
+import { browserFiles } from './services/browserFiles';
 import { browserSpeech } from './services/browserSpeech';
 import { browserStorage } from './services/browserStorage';
 
@@ -22,6 +23,7 @@ if (!isSignInPopup) {
     applySystemAppearance: applyBrowserAppearance,
     createUuid: randomUUID,
     databaseFiles: expoSqliteFiles,
+    files: browserFiles,
     network: deviceNetwork,
     secureStorage: browserStorage,
     signInBrowser: deviceSignInBrowser,

@@ -33,6 +33,7 @@ export function createFakeServices() {
     applySystemAppearance: jest.fn(),
     createUuid: randomUUID,
     databaseFiles: createSqlJsFiles(),
+    files: { pickFile: jest.fn(async () => null), shareFile: jest.fn(async () => undefined) },
     network: createFakeNetwork(),
     secureStorage: createFakeStorage(),
     signInBrowser: {

@@ -1,5 +1,6 @@
 import type { DatabaseFiles } from '@/storage/sqlDatabase';
 
+import type { Files } from './files';
 import type { Network } from './network';
 import type { SecureStorage } from './secureStorage';
 import type { SignInBrowser } from './signInBrowser';
@@ -13,6 +14,7 @@ export interface AppServices {
   applySystemAppearance: ApplySystemAppearance;
   createUuid: () => string;
   databaseFiles: DatabaseFiles;
+  files: Files;
   network: Network;
   secureStorage: SecureStorage;
   signInBrowser: SignInBrowser;

@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { expoSqliteFiles } from '@/storage/expoSqliteFiles';
 
 import type { AppServices } from './appServices';
+import { deviceFiles } from './files';
 import { deviceNetwork } from './network';
 import { deviceSecureStorage } from './secureStorage';
 import { deviceSignInBrowser } from './signInBrowser';
@@ -15,6 +16,7 @@ export function createDeviceServices(apiUrl: string): AppServices {
     applySystemAppearance: applyDeviceAppearance,
     createUuid: randomUUID,
     databaseFiles: expoSqliteFiles,
+    files: deviceFiles,
     network: deviceNetwork,
     secureStorage: deviceSecureStorage,
     signInBrowser: deviceSignInBrowser,

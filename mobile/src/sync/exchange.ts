@@ -1,6 +1,6 @@
 import { syncChanges } from '@/api/generated';
 import type { Client } from '@/api/generated/client';
-import type { LocalStore } from '@/storage';
+import type { LocalStore } from '@/storage/localStore';
 import type { QueuedOperation } from '@/storage/operations';
 import { countQueuedOperations, listQueuedOperations } from '@/storage/writeQueue';
 

@@ -1,7 +1,7 @@
 import { isAxiosError } from 'axios';
 
 import type { Client } from '@/api/generated/client';
-import type { LocalStore } from '@/storage';
+import type { LocalStore } from '@/storage/localStore';
 import { countQueuedOperations } from '@/storage/writeQueue';
 
 import { exchangeChanges } from './exchange';

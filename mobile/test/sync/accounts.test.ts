@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { deletePhrase, getPhrase, listAllPhrases, updateJourney, updatePhrase } from '@/storage';
+import { updateJourney, listJourneys } from '@/storage/journeys';
+import { getPhrase, listAllPhrases } from '@/storage/phraseQueries';
+import { deletePhrase, updatePhrase } from '@/storage/phrases';
 import { recordReview } from '@/storage/reviews';
 import { upsertRows } from '@/storage/rows';
-import { listJourneys } from '@/storage/journeys';
 import { addPhrase, playSession } from '@test/testStore';
 
 import { listSyncedRows, openDevice, openDevicePair, signIn, syncDevices } from './device';

@@ -1,14 +1,12 @@
-import {
-  createJourney,
-  deletePhrase,
-  getPhrase,
-  listAllPhrases,
-  listJourneys,
-  updateJourney,
-  updatePhrase,
-} from '@/storage';
+import { createJourney, listJourneys, updateJourney } from '@/storage/journeys';
+import { getPhrase, listAllPhrases } from '@/storage/phraseQueries';
+import { deletePhrase, updatePhrase } from '@/storage/phrases';
 import { recordReview } from '@/storage/reviews';
-import { discardUnsyncedChange, listUnsyncedChanges, retryUnsyncedChange } from '@/sync';
+import {
+  discardUnsyncedChange,
+  listUnsyncedChanges,
+  retryUnsyncedChange,
+} from '@/sync/unsyncedChanges';
 import { addPhrase, JOURNEY, playSession } from '@test/testStore';
 
 import { type Device, listSyncedRows, openDevicePair, signIn, syncDevices } from './device';

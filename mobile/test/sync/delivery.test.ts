@@ -1,17 +1,9 @@
-import {
-  createPhrases,
-  deletePhrase,
-  getEntitlement,
-  getJourneyStats,
-  getPhrase,
-  getPhraseCounts,
-  listAllPhrases,
-  listLessonProgress,
-  listPracticeDays,
-  saveLessonProgress,
-  updatePhrase,
-} from '@/storage';
-import { listUnsyncedChanges } from '@/sync';
+import { getEntitlement } from '@/storage/entitlement';
+import { listLessonProgress, saveLessonProgress } from '@/storage/lessonProgress';
+import { getPhrase, getPhraseCounts, listAllPhrases } from '@/storage/phraseQueries';
+import { createPhrases, deletePhrase, updatePhrase } from '@/storage/phrases';
+import { getJourneyStats, listPracticeDays } from '@/storage/progress';
+import { listUnsyncedChanges } from '@/sync/unsyncedChanges';
 import { addPhrase, playSession } from '@test/testStore';
 
 import { listSyncedRows, openDevicePair, syncDevices } from './device';

@@ -5,9 +5,12 @@ import axios, { AxiosError, type InternalAxiosRequestConfig } from 'axios';
 
 import type { SignInResponse, SyncRequest, SyncResponse } from '@/api/generated';
 import { createClient } from '@/api/generated/client';
-import { createJourney, type DatabaseFiles, type LocalStore, openLocalStore } from '@/storage';
+import { createJourney } from '@/storage/journeys';
+import type { LocalStore } from '@/storage/localStore';
+import { openLocalStore } from '@/storage/openLocalStore';
 import { selectRows, SYNCED_TABLES } from '@/storage/rows';
-import { createSyncEngine } from '@/sync';
+import type { DatabaseFiles } from '@/storage/sqlDatabase';
+import { createSyncEngine } from '@/sync/syncEngine';
 import { createSqlJsFiles } from '@test/sqlJsDatabase';
 import { JOURNEY } from '@test/testStore';
 

@@ -1,5 +1,8 @@
-import { deleteLocalStore, getJourney, getJourneyStats, listAllPhrases } from '@/storage';
-import { listUnsyncedChanges } from '@/sync';
+import { getJourney } from '@/storage/journeys';
+import { deleteLocalStore } from '@/storage/openLocalStore';
+import { listAllPhrases } from '@/storage/phraseQueries';
+import { getJourneyStats } from '@/storage/progress';
+import { listUnsyncedChanges } from '@/sync/unsyncedChanges';
 
 import { listSyncedRows, openDevice, syncDevices } from './device';
 import { runSimulation } from './simulation';

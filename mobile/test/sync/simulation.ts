@@ -2,18 +2,12 @@ import fc from 'fast-check';
 
 import type { OperationResult, SyncRequest } from '@/api/generated';
 import { MILLISECONDS_PER_DAY } from '@/domain/localDates';
-import {
-  createJourney,
-  deletePhrase,
-  endSession,
-  getToday,
-  listAllPhrases,
-  recordAnswer,
-  startSession,
-  updateJourney,
-  updatePhrase,
-} from '@/storage';
-import { listUnsyncedChanges, retryUnsyncedChange } from '@/sync';
+import { createJourney, updateJourney } from '@/storage/journeys';
+import { getToday } from '@/storage/localStore';
+import { listAllPhrases } from '@/storage/phraseQueries';
+import { deletePhrase, updatePhrase } from '@/storage/phrases';
+import { endSession, recordAnswer, startSession } from '@/storage/sessions';
+import { listUnsyncedChanges, retryUnsyncedChange } from '@/sync/unsyncedChanges';
 import { addPhrase, JOURNEY } from '@test/testStore';
 
 import { type Device, type Fault, openDevice, signIn, syncDevices } from './device';
