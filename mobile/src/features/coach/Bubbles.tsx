@@ -1,0 +1,39 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Mascot } from '@/components/mascot/Mascot';
+import { Text } from '@/components/Text';
+import { useTheme } from '@/theme/useTheme';
+
+interface QuestionBubbleProps {
+  text: string;
+  language: string;
+  hasFailed?: boolean;
+}
+
+export function QuestionBubble({ text, language, hasFailed }: QuestionBubbleProps): ReactNode {
+  return (
+    <View
+      className={`max-w-[88%] self-end rounded-card rounded-ee-md px-4 py-3 ${hasFailed ? 'bg-line' : 'bg-primary'}`}
+    >
+      <Text variant="button" color={hasFailed ? 'ink' : 'on-fill'} language={language} selectable>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+/** The coach's bird, saying `children`. */
+export function CoachBubble({ children }: PropsWithChildren): ReactNode {
+  const { isRtl } = useTheme();
+  return (
+    <View className="flex-row items-end gap-1">
+      <View style={{ transform: [{ scaleX: isRtl ? -1 : 1 }] }}>
+        <Mascot pose="speaking" width={48} />
+      </View>
+      <View className="shrink gap-1 rounded-card rounded-es-md border-2 border-line bg-surface px-4 py-3">
+        {children}
+      </View>
+    </View>
+  );
+}
