@@ -43,6 +43,7 @@ class AccountOptions(CamelModel):
     """Adds the demo history too. The partner's address is `yuki.<email>`."""
     is_premium: bool = False
     questions_used: int | None = None
+    voice_seconds_used: int | None = None
 
 
 async def prepare_account(
@@ -62,6 +63,11 @@ async def prepare_account(
         today = get_local_date(user.time_zone)
         await session.merge(
             UsageCounter(user_id=user.id, date=today, coach_questions=options.questions_used)
+        )
+    if options.voice_seconds_used is not None:
+        today = get_local_date(user.time_zone)
+        await session.merge(
+            UsageCounter(user_id=user.id, date=today, voice_seconds=options.voice_seconds_used)
         )
     return user
 

@@ -1,6 +1,7 @@
 from pathlib import Path
 
 from dev.fakes import DirectoryStorage, FakeReceiptVerifier, InProcessJobQueue
+from dev.scripted_voice import create_dev_voice_services
 from pairakeet.auth.rendering import TemplateRenderer
 from pairakeet.database import Database
 from pairakeet.integrations.language_model import create_language_model
@@ -27,4 +28,5 @@ def create_dev_services(
         job_queue=InProcessJobQueue(JobContext(database, file_storage, push_sender)),
         receipt_verifier=FakeReceiptVerifier(),
         language_model=create_language_model(settings),
+        voice=create_dev_voice_services(settings),
     )

@@ -9,9 +9,11 @@ import av
 SAMPLE_RATE = 48_000
 
 
-def encode_tone(seconds=1.0, container_format="ipod", codec="aac"):
+def encode_tone(seconds=1.0, container_format="ipod", codec="aac", amplitude=8000):
     sample_count = int(seconds * SAMPLE_RATE)
-    period = array("h", (int(8000 * math.sin(2 * math.pi * index / 100)) for index in range(100)))
+    period = array(
+        "h", (int(amplitude * math.sin(2 * math.pi * index / 100)) for index in range(100))
+    )
     frame = av.AudioFrame(format="s16", layout="mono", samples=sample_count)
     frame.planes[0].update((period * (sample_count // len(period) + 1))[:sample_count].tobytes())
     frame.sample_rate = SAMPLE_RATE

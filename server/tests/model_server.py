@@ -31,6 +31,10 @@ class ModelServer:
         choice = {"message": {"role": "assistant", "content": text}, "finish_reason": finish_reason}
         self.add_response(JSONResponse({"choices": [choice]}))
 
+    def replace_reply(self, content):
+        self._responses.clear()
+        self.add_reply(content)
+
     def add_error(self, status_code):
         self.add_response(JSONResponse({"error": {"message": "Unavailable"}}, status_code))
 
@@ -51,8 +55,8 @@ async def wait_until(is_ready):
 
 
 @asynccontextmanager
-async def run_model_server():
-    model_server = ModelServer()
+async def run_model_server(server_type=ModelServer):
+    model_server = server_type()
     config = uvicorn.Config(model_server.app, host="127.0.0.1", port=0, log_config=None, ws="none")
     server = uvicorn.Server(config)
     task = asyncio.create_task(server.serve())

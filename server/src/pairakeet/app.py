@@ -25,6 +25,7 @@ from pairakeet.services import Services
 from pairakeet.settings import Settings
 from pairakeet.sync.router import router as sync_router
 from pairakeet.users.router import router as users_router
+from pairakeet.voice.router import router as voice_router
 
 logger = structlog.get_logger()
 
@@ -41,6 +42,7 @@ ROUTERS = [
     realtime_router,
     recordings_router,
     users_router,
+    voice_router,
 ]
 
 

@@ -43,6 +43,14 @@ class ErrorCode(StrEnum):
     AUDIO_INVALID = auto()
     AUDIO_TOO_LONG = auto()
 
+    VOICE_NOT_CONFIGURED = auto()
+    VOICE_LANGUAGE_UNSUPPORTED = auto()
+    VOICE_QUOTA_EXCEEDED = auto()
+    VOICE_REPLACED = auto()
+    VOICE_NO_SPEECH = auto()
+    VOICE_TIMEOUT = auto()
+    VOICE_UNAVAILABLE = auto()
+
 
 class ErrorResponse(CamelModel):
     code: ErrorCode

@@ -11,6 +11,7 @@ from pairakeet.integrations.smtp_mailer import SmtpMailer
 from pairakeet.jobs.celery_queue import CeleryJobQueue
 from pairakeet.production_settings import ProductionSettings
 from pairakeet.services import Services
+from pairakeet.voice.services import create_voice_services
 
 
 def create_file_storage(settings: ProductionSettings) -> S3Storage:
@@ -38,4 +39,5 @@ def create_production_services(settings: ProductionSettings) -> Services:
         job_queue=CeleryJobQueue(settings.redis_url),
         receipt_verifier=RefusingReceiptVerifier(),
         language_model=create_language_model(settings),
+        voice=create_voice_services(settings),
     )

@@ -7,6 +7,7 @@ from pairakeet.integrations.mail import Mailer
 from pairakeet.integrations.receipts import ReceiptVerifier
 from pairakeet.integrations.storage import FileStorage
 from pairakeet.jobs.base import JobQueue
+from pairakeet.voice.services import VoiceServices
 
 
 @dataclass
@@ -20,3 +21,4 @@ class Services:
     job_queue: JobQueue
     receipt_verifier: ReceiptVerifier
     language_model: LanguageModel | None
+    voice: VoiceServices | None

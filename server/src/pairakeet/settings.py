@@ -1,6 +1,8 @@
 from pydantic import Field, HttpUrl, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
+from pairakeet.languages import LanguageTag
+
 PLACEHOLDER_MARKERS = ("change", "example", "placeholder", "secret")
 
 
@@ -18,6 +20,16 @@ class Settings(BaseSettings):
     """An OpenAI-compatible API. Without it, the coach answers from the phrasebook."""
     model_name: str = "default"
     model_api_key: SecretStr | None = None
+    transcription_base_url: HttpUrl | None = None
+    """An OpenAI-compatible API. Voice conversations need it and `model_base_url`."""
+    transcription_model_name: str = "default"
+    transcription_api_key: SecretStr | None = None
+    speech_base_url: HttpUrl | None = None
+    """An OpenAI-compatible API. Without it, the device's voice reads the coach's lines."""
+    speech_model_name: str = "default"
+    speech_api_key: SecretStr | None = None
+    speech_voices: dict[LanguageTag, str] = {}
+    """The speech server's voice for each language that it can speak."""
 
     @field_validator("secret_key")
     @classmethod

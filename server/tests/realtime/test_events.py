@@ -2,38 +2,18 @@
 
 import asyncio
 import json
-from contextlib import AsyncExitStack, asynccontextmanager
-from dataclasses import replace
+from contextlib import AsyncExitStack
 
 import httpx
 import pytest
-import uvicorn
 from sqlalchemy import text
 from websockets.asyncio.client import connect
 from websockets.exceptions import ConnectionClosed
 
-from pairakeet.app import create_app
 from pairakeet.auth.sessions import issue_token
 from pairakeet.billing.service import grant_premium
-from pairakeet.database import Database
 from tests.couples import build_item, link_accounts, list_items, send_item
-
-TIMEOUT_SECONDS = 20
-
-
-@asynccontextmanager
-async def run_worker(settings, services):
-    app = create_app(settings, replace(services, database=Database(settings.database_url, 2)))
-    server = uvicorn.Server(uvicorn.Config(app, port=0, log_config=None))
-    with app.state.event_hub.subscribe(user_id=None, auth_session_id=None) as events:
-        server_task = asyncio.create_task(server.serve())
-        # The hub broadcasts its first event once it listens.
-        await asyncio.wait_for(events.get(), TIMEOUT_SECONDS)
-    try:
-        yield f"127.0.0.1:{server.servers[0].sockets[0].getsockname()[1]}"
-    finally:
-        server.should_exit = True
-        await server_task
+from tests.workers import TIMEOUT_SECONDS, run_worker
 
 
 @pytest.fixture

@@ -1,20 +1,21 @@
 """Client for a language model behind the OpenAI-compatible chat completions protocol."""
 
-import asyncio
 import re
 from collections.abc import Sequence
 from typing import Literal, Protocol, TypedDict, TypeVar, cast
 
-import openai
 from openai.types.chat import ChatCompletionMessageParam
 from pydantic import BaseModel, Field, ValidationError
 
+from pairakeet.integrations.openai_client import (
+    create_openai_client,
+    get_secret_text,
+    translate_request_errors,
+)
 from pairakeet.settings import Settings
 
 # Some chat templates put the opening tag in the prompt, so a reply can hold the closing tag alone.
 REASONING_PATTERN = re.compile(r"\A.*</think>|<think>.*\Z", re.DOTALL)
-# The SDK requires a key, and servers without authentication ignore it.
-PLACEHOLDER_API_KEY = "unused"
 
 ReplyT = TypeVar("ReplyT", bound=BaseModel)
 
@@ -65,9 +66,7 @@ class Completion(BaseModel):
 class OpenAiCompatibleModel:
     def __init__(self, base_url: str, model_name: str, api_key: str | None = None) -> None:
         self._model_name = model_name
-        self._client = openai.AsyncOpenAI(
-            base_url=base_url, api_key=api_key or PLACEHOLDER_API_KEY, max_retries=0
-        )
+        self._client = create_openai_client(base_url, api_key)
 
     async def complete(
         self,
@@ -75,15 +74,10 @@ class OpenAiCompatibleModel:
         response_type: type[BaseModel],
         timeout_seconds: float,
     ) -> str:
-        try:
-            # The SDK's timeout applies per read, so it would not stop a slowly streamed body.
-            async with asyncio.timeout(timeout_seconds):
-                completion = await self._request_completion(messages, response_type)
-        except TimeoutError as error:
-            raise LanguageModelTimeoutError(f"No reply within {timeout_seconds} s") from error
-        except (openai.APIError, ValidationError) as error:
-            # The error's own message can quote the prompt, which must stay out of the logs.
-            raise LanguageModelError(f"Request failed with {type(error).__name__}") from error
+        async with translate_request_errors(
+            timeout_seconds, LanguageModelError, LanguageModelTimeoutError
+        ):
+            completion = await self._request_completion(messages, response_type)
 
         choice = completion.choices[0]
         if choice.finish_reason == "length":
@@ -113,7 +107,7 @@ class OpenAiCompatibleModel:
 def create_language_model(settings: Settings) -> LanguageModel | None:
     if settings.model_base_url is None:
         return None
-    api_key = settings.model_api_key.get_secret_value() if settings.model_api_key else None
+    api_key = get_secret_text(settings.model_api_key)
     return OpenAiCompatibleModel(str(settings.model_base_url), settings.model_name, api_key)
 
 

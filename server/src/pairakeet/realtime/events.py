@@ -21,6 +21,8 @@ class EventType(StrEnum):
     RESYNC = "resync"
     # Never sent to the app: it closes the socket instead.
     SESSION_REVOKED = "session.revoked"
+    # Never sent to the app: it ends the user's previous voice conversation.
+    VOICE_STARTED = "voice.started"
 
 
 class Event(CamelModel):

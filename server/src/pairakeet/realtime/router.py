@@ -45,7 +45,8 @@ async def _forward_events(
             if await _is_session_revoked(event, caller, database):
                 await websocket.close(UNAUTHORIZED_CLOSE_CODE)
                 return
-            await websocket.send_text(event.model_dump_json(exclude_none=True))
+            if event.type is not EventType.VOICE_STARTED:
+                await websocket.send_text(event.model_dump_json(exclude_none=True))
 
 
 async def _is_session_revoked(event: Event, caller: Caller, database: Database) -> bool:

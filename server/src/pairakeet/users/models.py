@@ -20,6 +20,8 @@ class User(Base):
     reminder_time: Mapped[str | None]
     # The version of the user's most recently written synced row.
     sync_version: Mapped[int] = mapped_column(BigInteger, default=0)
+    # The most recently started voice conversation, which is the only one that may continue.
+    voice_conversation_id: Mapped[UUID | None]
     created_at: Mapped[datetime] = mapped_column(default=get_now)
 
 
