@@ -19,3 +19,24 @@ body {
   margin: 0 auto;
   transform: translateZ(0);
 }
+
+/* The fake Billing's store sheet. */
+.test-store {
+  display: grid;
+  gap: 12px;
+  max-width: 300px;
+  margin: auto;
+  padding: 20px;
+  border-radius: 14px;
+  font-family: system-ui, sans-serif;
+}
+
+.test-store h2 {
+  font-weight: 700;
+}
+
+.test-store button {
+  padding: 12px;
+  border: 1px solid;
+  border-radius: 8px;
+}

@@ -13,6 +13,8 @@ import { applyBrowserAppearance } from './services/browserAppearance';
 import { browserFiles } from './services/browserFiles';
 import { browserSpeech } from './services/browserSpeech';
 import { browserStorage } from './services/browserStorage';
+import { promptOutcomeInBrowser } from './services/browserStorePrompt';
+import { buildFakeBilling } from './services/fakeBilling';
 
 // The sign-in popup only hands its result to the opener: a second tab cannot open the database.
 const isSignInPopup = maybeCompleteAuthSession().type === 'success';
@@ -21,6 +23,11 @@ if (!isSignInPopup) {
   registerApp({
     apiUrl: getDevApiUrl(window.location.host),
     applySystemAppearance: applyBrowserAppearance,
+    createBilling: buildFakeBilling({
+      secureStorage: browserStorage,
+      createUuid: randomUUID,
+      promptOutcome: promptOutcomeInBrowser,
+    }),
     createUuid: randomUUID,
     databaseFiles: expoSqliteFiles,
     files: browserFiles,

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { createUnavailableBilling } from '@/services/billing';
+
 import { createSqlJsFiles } from './sqlJsDatabase';
 
 function createFakeStorage() {
@@ -31,6 +33,7 @@ export function createFakeServices() {
   return {
     apiUrl: 'http://api.test',
     applySystemAppearance: jest.fn(),
+    createBilling: createUnavailableBilling,
     createUuid: randomUUID,
     databaseFiles: createSqlJsFiles(),
     files: { pickFile: jest.fn(async () => null), shareFile: jest.fn(async () => undefined) },

@@ -1,5 +1,6 @@
 import type { DatabaseFiles } from '@/storage/sqlDatabase';
 
+import type { CreateBilling } from './billing';
 import type { Files } from './files';
 import type { Network } from './network';
 import type { SecureStorage } from './secureStorage';
@@ -12,6 +13,7 @@ export interface AppServices {
   /** The server's address, without a trailing slash. */
   apiUrl: string;
   applySystemAppearance: ApplySystemAppearance;
+  createBilling: CreateBilling;
   createUuid: () => string;
   databaseFiles: DatabaseFiles;
   files: Files;

@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { expoSqliteFiles } from '@/storage/expoSqliteFiles';
 
 import type { AppServices } from './appServices';
+import { createUnavailableBilling } from './billing';
 import { deviceFiles } from './files';
 import { deviceNetwork } from './network';
 import { deviceSecureStorage } from './secureStorage';
@@ -14,6 +15,7 @@ export function createDeviceServices(apiUrl: string): AppServices {
   return {
     apiUrl,
     applySystemAppearance: applyDeviceAppearance,
+    createBilling: createUnavailableBilling,
     createUuid: randomUUID,
     databaseFiles: expoSqliteFiles,
     files: deviceFiles,

@@ -79,7 +79,11 @@ function FeatureRow({ feature, free, premium }: FeatureRowProps): ReactNode {
 
 export function LimitComparison({ catalog }: { catalog: PlanCatalog }): ReactNode {
   const { t } = useTranslation();
-  const headingProps = { variant: 'caption', numberOfLines: 1, adjustsFontSizeToFit: true } as const;
+  const headingProps = {
+    variant: 'caption',
+    numberOfLines: 1,
+    adjustsFontSizeToFit: true,
+  } as const;
   return (
     <Card className="overflow-hidden">
       <View className="flex-row">
