@@ -26,6 +26,7 @@ test('acceptance 1: onboarding in Japanese leads to Home and an empty Log', asyn
   await press(page, 'Start learning');
 
   await expect(getText(page, 'For Yuki')).toBeVisible();
+  await expect(page.getByRole('button', { name: '0-day streak' })).toBeVisible();
   await openTab(page, 'Log');
   await expect(getText(page, 'No phrases yet. Ask the coach or add one.')).toBeVisible();
 });
