@@ -5,6 +5,7 @@ import { createDeviceServices } from '@/services/deviceServices';
 
 import { getDevApiUrl } from './apiUrl';
 import { buildFakeBilling } from './services/fakeBilling';
+import { createPhonePush } from './services/phonePush';
 import { promptOutcomeOnPhone } from './services/phoneStorePrompt';
 
 const bundlerHost = Constants.expoConfig?.hostUri;
@@ -17,4 +18,5 @@ const deviceServices = createDeviceServices(getDevApiUrl(bundlerHost));
 registerApp({
   ...deviceServices,
   createBilling: buildFakeBilling({ ...deviceServices, promptOutcome: promptOutcomeOnPhone }),
+  push: createPhonePush(deviceServices.apiUrl),
 });

@@ -73,6 +73,8 @@ export function installFakeServer({ user, entitlement }) {
       'POST /auth/session': () => ({ token: 'test-token', user: server.user }),
       'GET /me': () => server.user,
       'PATCH /me': ({ body }) => (server.user = { ...server.user, ...body }),
+      'GET /link': () => ({}),
+      'GET /items': () => ({ items: [], hasMore: false, unreadCount: 0 }),
       'POST /sync': ({ body }) => ({
         results: body.operations.map(({ operationId }) => ({
           operationId,

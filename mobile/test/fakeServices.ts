@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { createUnavailableBilling } from '@/services/billing';
 
+import { FakeDateTimePicker } from './FakeDateTimePicker';
+import { createFakeMicrophone, createFakePush, createFakeSocket } from './fakePartnerServices';
 import { createSqlJsFiles } from './sqlJsDatabase';
 
 function createFakeStorage() {
@@ -34,11 +36,17 @@ export function createFakeServices() {
     apiUrl: 'http://api.test',
     applySystemAppearance: jest.fn(),
     createBilling: createUnavailableBilling,
+    audioPlayer: { play: jest.fn(async () => undefined), stop: jest.fn() },
+    createSocket: jest.fn(createFakeSocket),
     createUuid: randomUUID,
     databaseFiles: createSqlJsFiles(),
     files: { pickFile: jest.fn(async () => null), shareFile: jest.fn(async () => undefined) },
+    DateTimePicker: FakeDateTimePicker,
+    microphone: createFakeMicrophone(),
     network: createFakeNetwork(),
+    push: createFakePush(),
     secureStorage: createFakeStorage(),
+    sharing: { copyText: jest.fn(), shareText: jest.fn(), shareImage: jest.fn() },
     signInBrowser: {
       createRequest: jest.fn(async () => ({
         state: 'test-state',
@@ -48,5 +56,6 @@ export function createFakeServices() {
       })),
     },
     speech: { speak: jest.fn(async () => 'ended'), stop: jest.fn(async () => undefined) },
+    withAudioForm: (_clip, upload) => upload(new FormData()),
   };
 }

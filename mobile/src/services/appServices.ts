@@ -1,10 +1,17 @@
 import type { DatabaseFiles } from '@/storage/sqlDatabase';
 
+import type { WithAudioForm } from './audioFiles';
+import type { AudioPlayer } from './audioPlayer';
 import type { CreateBilling } from './billing';
+import type { DateTimePicker } from './dateTimePicker';
 import type { Files } from './files';
+import type { Microphone } from './microphone';
 import type { Network } from './network';
+import type { Push } from './push';
 import type { SecureStorage } from './secureStorage';
+import type { Sharing } from './sharing';
 import type { SignInBrowser } from './signInBrowser';
+import type { CreateSocket } from './sockets';
 import type { Speech } from './speech';
 import type { ApplySystemAppearance } from './systemAppearance';
 
@@ -14,11 +21,18 @@ export interface AppServices {
   apiUrl: string;
   applySystemAppearance: ApplySystemAppearance;
   createBilling: CreateBilling;
+  audioPlayer: AudioPlayer;
+  createSocket: CreateSocket;
   createUuid: () => string;
   databaseFiles: DatabaseFiles;
   files: Files;
+  DateTimePicker: DateTimePicker;
+  microphone: Microphone;
   network: Network;
+  push: Push;
   secureStorage: SecureStorage;
+  sharing: Sharing;
   signInBrowser: SignInBrowser;
   speech: Speech;
+  withAudioForm: WithAudioForm;
 }

@@ -7,6 +7,7 @@ export type TableName =
   | 'sessions'
   | 'lessonProgress'
   | 'documents'
+  | 'recordings'
   | 'syncOperations'
   | 'confirmedRows'
   | 'unsyncedChanges'
@@ -145,6 +146,9 @@ export const MIGRATIONS: string[] = [
     keyColumns: ['journeyId', 'mode'],
     sums: { correct: 'source.correct', total: 'source.total' },
   })}`,
+
+  `CREATE TABLE recordings (id TEXT PRIMARY KEY NOT NULL, bytes BLOB NOT NULL);
+  CREATE INDEX recordedPhrases ON phrases (recordingId) WHERE recordingId IS NOT NULL;`,
 ];
 
 export async function migrateDatabase(database: SqlDatabase, migrations: string[]): Promise<void> {

@@ -2,7 +2,9 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
+import { loadRecording } from '@/features/recordings/recordingTransfer';
 import { useFormat } from '@/i18n/useFormat';
+import { useAccount } from '@/providers/accountContext';
 import { useServices } from '@/providers/servicesContext';
 import { showToast } from '@/stores/toastStore';
 
@@ -32,25 +34,39 @@ interface Pronunciation {
 export function usePronunciation(): Pronunciation {
   const { t } = useTranslation();
   const { formatLanguageName } = useFormat();
-  const { speech } = useServices();
+  const { audioPlayer, speech } = useServices();
+  const account = useAccount();
   const activeCount = useRef(0);
   const [isPlaying, setIsPlaying] = useState(false);
 
   useEffect(
     () => () => {
       if (activeCount.current > 0) {
+        audioPlayer.stop();
         void speech.stop();
       }
     },
-    [speech],
+    [audioPlayer, speech],
   );
 
   const play = useCallback(
-    async ({ text, language }: Pronounceable, { isSlow, isAutomatic }: PlayOptions = {}) => {
+    async (
+      { text, language, recordingId }: Pronounceable,
+      { isSlow, isAutomatic }: PlayOptions = {},
+    ) => {
       activeCount.current += 1;
       setIsPlaying(true);
       try {
-        const outcome = await speech.speak(text, language, isSlow ? SLOW_RATE : NORMAL_RATE);
+        const rate = isSlow ? SLOW_RATE : NORMAL_RATE;
+        // A recording that has not reached this device yet falls back to the synthetic voice.
+        const clip = recordingId && (await loadRecording(account, recordingId).catch(() => null));
+        if (clip) {
+          await speech.stop();
+          await audioPlayer.play(clip, rate);
+          return;
+        }
+        audioPlayer.stop();
+        const outcome = await speech.speak(text, language, rate);
         if (outcome === 'no_voice' && !isAutomatic) {
           const key = Platform.OS === 'ios' ? 'audio.noVoiceIos' : 'audio.noVoiceAndroid';
           showToast('info', t(key, { language: formatLanguageName(language) }));
@@ -62,7 +78,7 @@ export function usePronunciation(): Pronunciation {
         setIsPlaying(activeCount.current > 0);
       }
     },
-    [formatLanguageName, speech, t],
+    [account, audioPlayer, formatLanguageName, speech, t],
   );
 
   return { play, isPlaying };

@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
+import { TextButton } from '@/components/TextButton';
 import { NewJourneyFields } from '@/features/journeys/NewJourneyFields';
 import { useNewJourneyForm } from '@/features/journeys/useNewJourneyForm';
+import { requestJoin } from '@/features/partner/link/inviteCodes';
 import { useAccountState } from '@/providers/accountContext';
 
 import { StepHeader } from './StepHeader';
@@ -25,6 +27,7 @@ export function FirstJourneyStep(): ReactNode {
         question={t('onboarding.journey.question', { name: profile.displayName })}
       />
       <NewJourneyFields form={form} />
+      <TextButton label={t('partner.join.open')} tone="partner" onPress={() => requestJoin()} />
     </Screen>
   );
 }

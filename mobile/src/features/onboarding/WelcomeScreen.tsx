@@ -8,6 +8,7 @@ import { Mascot } from '@/components/mascot/Mascot';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { signIn } from '@/features/account/signIn';
+import { requestJoin, useJoinRequest } from '@/features/partner/link/inviteCodes';
 import { getErrorMessage } from '@/i18n/errorMessages';
 import { getAutonymLabel } from '@/i18n/languageNames';
 import { useServices } from '@/providers/servicesContext';
@@ -20,6 +21,7 @@ export function WelcomeScreen(): ReactNode {
   const { t } = useTranslation();
   const { locale } = useTheme();
   const services = useServices();
+  const { code: inviteCode } = useJoinRequest();
   const [isLocaleSheetOpen, setIsLocaleSheetOpen] = useState(false);
   const [isSigningIn, setIsSigningIn] = useState(false);
 
@@ -34,14 +36,27 @@ export function WelcomeScreen(): ReactNode {
     }
   }
 
+  function signInToJoin(): void {
+    requestJoin(inviteCode ?? '');
+    void startSignIn();
+  }
+
   return (
     <Screen
       footer={
-        <Button
-          label={t('onboarding.signIn')}
-          isBusy={isSigningIn}
-          onPress={() => void startSignIn()}
-        />
+        <>
+          <Button
+            label={t('onboarding.signIn')}
+            isBusy={isSigningIn}
+            onPress={() => void startSignIn()}
+          />
+          <Button
+            label={t('partner.join.open')}
+            appearance="surface"
+            isDisabled={isSigningIn}
+            onPress={signInToJoin}
+          />
+        </>
       }
     >
       <View className="flex-row justify-end pt-3">
@@ -70,7 +85,7 @@ export function WelcomeScreen(): ReactNode {
           Pairakeet
         </Text>
         <Text color="muted" isCentered className="max-w-72 pt-1">
-          {t('onboarding.tagline')}
+          {inviteCode ? t('partner.join.signInFirst') : t('onboarding.tagline')}
         </Text>
       </View>
       <LocaleSheet isOpen={isLocaleSheetOpen} onClose={() => setIsLocaleSheetOpen(false)} />

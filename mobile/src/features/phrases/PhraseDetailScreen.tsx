@@ -13,6 +13,7 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { StatTile } from '@/components/StatTile';
 import type { Journey } from '@/domain/journeys';
 import type { Phrase } from '@/domain/phrases';
+import { PhraseActions } from '@/features/partner/PhraseActions';
 import { useFormat } from '@/i18n/useFormat';
 
 import { DeletePhraseButton } from './DeletePhraseButton';
@@ -76,6 +77,7 @@ function PhraseDetail({ phrase, journey }: { phrase: Phrase; journey: Journey })
         </View>
         <PhraseContent phrase={phrase} languages={journey} />
       </Card>
+      <PhraseActions phrase={phrase} languages={journey} />
       <ReviewStats phrase={phrase} />
     </Screen>
   );

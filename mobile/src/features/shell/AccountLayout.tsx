@@ -5,6 +5,8 @@ import type { ReactNode } from 'react';
 import { readAccountState } from '@/features/account/accountState';
 import { useProfileSync } from '@/features/account/useProfile';
 import { OnboardingGate } from '@/features/onboarding/OnboardingGate';
+import { PartnerOverlay } from '@/features/partner/PartnerOverlay';
+import { usePartnerSync } from '@/features/partner/usePartnerSync';
 import { FirstSyncScreen } from '@/features/sync/FirstSyncScreen';
 import { useSyncTriggers } from '@/features/sync/useSyncTriggers';
 import { AccountContext, AccountStateContext } from '@/providers/accountContext';
@@ -17,6 +19,7 @@ import { useClockRefresh } from './useClockRefresh';
 function AccountNavigator(): ReactNode {
   useSyncTriggers();
   useProfileSync();
+  usePartnerSync();
   useClockRefresh();
   const { data: state, error } = useLocalQuery(
     ['accountState'],
@@ -37,6 +40,7 @@ function AccountNavigator(): ReactNode {
     <AccountStateContext value={state}>
       <OnboardingGate>
         <Stack screenOptions={STACK_OPTIONS} />
+        <PartnerOverlay />
       </OnboardingGate>
     </AccountStateContext>
   );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { TabBarContext } from '@/components/Screen';
+import { useUnreadCount } from '@/features/partner/mailbox/queries';
 import { SyncBanner } from '@/features/sync/SyncBanner';
 
 import { TabButton } from './TabButton';
@@ -18,6 +19,7 @@ const TABS = [
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
+  const unreadCount = useUnreadCount();
   const selectedName = state.routes[state.index]?.name;
   return (
     <View>
@@ -33,6 +35,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
             icon={icon}
             label={t(`tabs.${name}`)}
             isSelected={name === selectedName}
+            unreadCount={name === 'partner' ? unreadCount : 0}
             onPress={() => navigation.navigate(name)}
           />
         ))}

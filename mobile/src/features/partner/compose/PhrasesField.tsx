@@ -1,0 +1,109 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { PhraseSnapshot } from '@/api/generated';
+import { Button } from '@/components/Button';
+import { FieldFrame } from '@/components/FieldFrame';
+import { IconButton } from '@/components/IconButton';
+import { Sheet } from '@/components/Sheet';
+import { LanguageField } from '@/features/journeys/LanguageField';
+import { PhraseRow } from '@/features/phrases/PhraseRow';
+import { useAccountState } from '@/providers/accountContext';
+import { useTheme } from '@/theme/useTheme';
+
+import { COMPOSE_RULES, getDraftPhrases, type Draft } from './drafts';
+import { LogPickerSheet } from './LogPickerSheet';
+import { TypedPhraseFields, useTypedPhraseForm } from './TypedPhraseFields';
+
+interface PhrasesFieldProps {
+  draft: Draft;
+  error?: string;
+  onChange: (changes: Partial<Pick<Draft, 'phrases' | 'language'>>) => void;
+}
+
+/** The draft's phrases, which are typed in or taken from the Log and share one language. */
+export function PhrasesField({ draft, error, onChange }: PhrasesFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const { locale } = useTheme();
+  const { activeJourney } = useAccountState();
+  const [openSheet, setOpenSheet] = useState<'typing' | 'log' | null>(null);
+  const { type, language } = draft;
+  const { maxPhraseCount } = COMPOSE_RULES[type];
+  const phrases = getDraftPhrases(draft);
+  const canUseLog = phrases.length === 0 || activeJourney?.targetLang === language;
+  const closeSheet = (): void => setOpenSheet(null);
+
+  // The form lives outside its sheet, so that closing the sheet keeps what was typed.
+  const form = useTypedPhraseForm((phrase: PhraseSnapshot) => {
+    onChange({ phrases: [...phrases, phrase] });
+    form.resetForm();
+    closeSheet();
+  });
+
+  return (
+    <FieldFrame label={t(`partner.compose.phrasesLabel.${type}`)} error={error}>
+      {phrases.map((phrase, index) => (
+        <PhraseRow
+          key={index}
+          phrase={phrase}
+          languages={{ targetLang: language, baseLang: locale }}
+        >
+          <IconButton
+            icon="xmark"
+            label={t('partner.compose.removePhrase', { target: phrase.target })}
+            onPress={() => onChange({ phrases: phrases.filter((other) => other !== phrase) })}
+          />
+        </PhraseRow>
+      ))}
+      {phrases.length < maxPhraseCount && (
+        <View className="flex-row gap-2">
+          <Button
+            label={t('partner.compose.typePhrase')}
+            icon="pen"
+            appearance="surface"
+            isCompact
+            className="flex-1"
+            onPress={() => setOpenSheet('typing')}
+          />
+          {activeJourney && canUseLog && (
+            <Button
+              label={t('partner.compose.fromLog')}
+              icon="book-bookmark"
+              appearance="surface"
+              isCompact
+              className="flex-1"
+              onPress={() => setOpenSheet('log')}
+            />
+          )}
+        </View>
+      )}
+      <Sheet
+        isOpen={openSheet === 'typing'}
+        title={t('partner.compose.typePhrase')}
+        onClose={closeSheet}
+      >
+        {phrases.length === 0 && (
+          <LanguageField
+            label={t('partner.compose.language')}
+            value={language}
+            onChange={(tag) => onChange({ language: tag })}
+          />
+        )}
+        <TypedPhraseFields form={form} language={language} />
+        <Button label={t('partner.compose.addPhrase')} onPress={() => void form.submitForm()} />
+      </Sheet>
+      {openSheet === 'log' && activeJourney && (
+        <LogPickerSheet
+          journey={activeJourney}
+          selection={phrases}
+          maxCount={maxPhraseCount}
+          onChange={(selection) =>
+            onChange({ phrases: selection, language: activeJourney.targetLang })
+          }
+          onClose={closeSheet}
+        />
+      )}
+    </FieldFrame>
+  );
+}
