@@ -5,6 +5,7 @@ import { Screen } from '@/components/Screen';
 import type { Journey } from '@/domain/journeys';
 import { ReadOnlyNotice } from '@/features/journeys/ReadOnlyNotice';
 import { HomeLessons } from '@/features/lessons/HomeLessons';
+import { LatestPartnerItem } from '@/features/partner/items/LatestPartnerItem';
 import { usePhraseCounts } from '@/features/phrases/queries';
 import { useJourneyStats } from '@/features/progress/queries';
 import { useAccountState } from '@/providers/accountContext';
@@ -28,6 +29,7 @@ function JourneyHome({ journey }: { journey: Journey }): ReactNode {
         )}
       </QueryContent>
       <ReadOnlyNotice journey={journey} />
+      <LatestPartnerItem />
       <HomeLessons journey={journey} />
     </Screen>
   );

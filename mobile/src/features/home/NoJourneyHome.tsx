@@ -10,6 +10,7 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Text } from '@/components/Text';
 import { TextButton } from '@/components/TextButton';
+import { LatestPartnerItem } from '@/features/partner/items/LatestPartnerItem';
 import { useAccountState } from '@/providers/accountContext';
 import { radii } from '@/theme/tokens';
 
@@ -27,6 +28,7 @@ export function NoJourneyHome(): ReactNode {
         </ScreenHeader>
       }
     >
+      <LatestPartnerItem count={3} />
       <Card appearance="fill" radius={radii.banner} className="gap-4 p-4">
         <View className="items-center gap-1">
           <Mascot pose="togetherOnFill" width={150} />
