@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { useLocalSearchParams } from 'expo-router';
 import { useFormik, type FormikErrors, type FormikProps } from 'formik';
 import { useTranslation } from 'react-i18next';
 
@@ -22,12 +23,13 @@ interface NewJourneyForm {
   isSaving: boolean;
 }
 
-/** Creates a journey and makes it the active one. */
+/** Creates a journey and makes it the active one. The route's `targetLang` fills in the language. */
 export function useNewJourneyForm(onCreated?: () => void): NewJourneyForm {
   const { t } = useTranslation();
   const { locale } = useTheme();
   const { formatLanguageLabel } = useFormat();
   const { store } = useAccount();
+  const { targetLang = '' } = useLocalSearchParams<{ targetLang?: string }>();
 
   function validateValues(values: NewJourneyValues): FormikErrors<NewJourneyValues> {
     const errors: FormikErrors<NewJourneyValues> = {};
@@ -54,7 +56,7 @@ export function useNewJourneyForm(onCreated?: () => void): NewJourneyForm {
   });
 
   const form = useFormik<NewJourneyValues>({
-    initialValues: { targetLang: '', baseLang: locale, partnerName: '', dailyGoalMin: 10 },
+    initialValues: { targetLang, baseLang: locale, partnerName: '', dailyGoalMin: 10 },
     validate: validateValues,
     onSubmit: (values) => mutate(values),
   });

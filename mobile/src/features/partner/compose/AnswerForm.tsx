@@ -8,8 +8,8 @@ import { Notice } from '@/components/Notice';
 import { TextField } from '@/components/TextField';
 import { useRecorder } from '@/features/recordings/useRecorder';
 import { showToast } from '@/stores/toastStore';
-import { useTheme } from '@/theme/useTheme';
 
+import { useItemLanguages } from '../items/useItemLanguages';
 import { usePartnerLink } from '../link/queries';
 import { validateItemText } from './drafts';
 import { RecordingField } from './RecordingField';
@@ -20,7 +20,7 @@ import { useDelivery } from './useDelivery';
 /** Confirms a received phrase check, or answers it with the user's own wording. */
 export function AnswerForm({ check }: { check: Item }): ReactNode {
   const { t } = useTranslation();
-  const { locale } = useTheme();
+  const { targetLang } = useItemLanguages(check);
   const link = usePartnerLink();
   const recorder = useRecorder();
   const [isCorrecting, setIsCorrecting] = useState(false);
@@ -60,9 +60,7 @@ export function AnswerForm({ check }: { check: Item }): ReactNode {
         value={isCorrecting}
         onChange={setIsCorrecting}
       />
-      {isCorrecting && (
-        <TypedPhraseFields form={correctionForm} language={check.language ?? locale} />
-      )}
+      {isCorrecting && <TypedPhraseFields form={correctionForm} language={targetLang} />}
       <RecordingField recorder={recorder} name={link.partnerName} />
       <TextField
         label={t('partner.check.commentLabel')}

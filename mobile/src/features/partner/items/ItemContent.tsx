@@ -11,10 +11,10 @@ import { PhraseContent } from '@/features/phrases/PhraseContent';
 import { PhraseRow } from '@/features/phrases/PhraseRow';
 import { ClipPlayer } from '@/features/recordings/ClipPlayer';
 import { radii } from '@/theme/tokens';
-import { useTheme } from '@/theme/useTheme';
 
 import { ITEM_TYPE_STYLES } from '../itemTypes';
 import { getPronunciationId } from './receivedPhrases';
+import { useItemLanguages } from './useItemLanguages';
 import { useItemText } from './useItemText';
 
 const MAX_HEADLINE_LENGTH = 80;
@@ -68,9 +68,7 @@ function AnswerBadge({ answer }: { answer: Item }): ReactNode {
 }
 
 function ItemPhrases({ item }: { item: Item }): ReactNode {
-  const { locale } = useTheme();
-  // An item does not record the language of its meanings.
-  const languages = { targetLang: item.language ?? locale, baseLang: locale };
+  const languages = useItemLanguages(item);
   return item.phrases.map((phrase, index) =>
     item.type === 'challenge' ? (
       <PhraseRow key={index} phrase={phrase} languages={languages} />
