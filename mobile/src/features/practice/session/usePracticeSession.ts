@@ -23,8 +23,10 @@ export interface Session {
   journeyId: string | null;
   answers: SessionAnswer[];
   correctCount: number;
-  /** Includes the daily bonus once the session is finished and stored. */
+  /** Includes `bonusXp`. */
   xp: number;
+  /** The daily bonus, known once the session is finished and stored. */
+  bonusXp: number;
   isFinished: boolean;
   getActiveMs: () => number;
   /** Ignored unless `questionIndex` is the first unanswered one, so a double tap counts once. */
@@ -97,6 +99,7 @@ export function usePracticeSession({
     answers,
     correctCount,
     xp: journeyId === null ? 0 : getAnswerXp(correctCount) + bonusXp,
+    bonusXp,
     isFinished,
     getActiveMs,
     submitAnswer,

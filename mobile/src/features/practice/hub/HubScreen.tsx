@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { MascotPrompt } from '@/components/MascotPrompt';
+import { QueryContent } from '@/components/QueryContent';
+import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { Text } from '@/components/Text';
+import type { Journey } from '@/domain/journeys';
+import { RequireJourney } from '@/features/journeys/RequireJourney';
+
+import { GAME_MODES } from '../modes';
+import { AddPhraseActions } from '../RestrictedModeScreen';
+import { GameTile } from './GameTile';
+import { useHubFigures } from './hubFigures';
+
+function Hub({ journey }: { journey: Journey }): ReactNode {
+  const { t } = useTranslation();
+  const query = useHubFigures(journey.id);
+  return (
+    <Screen header={<ScreenHeader title={t('tabs.practice')} />}>
+      <QueryContent query={query} skeletonHeights={[96, 132, 132, 132]}>
+        {(figures) => (
+          <>
+            {figures.counts.total === 0 && (
+              <>
+                <MascotPrompt>
+                  <Text>{t('practice.restriction.phrasesMessage')}</Text>
+                </MascotPrompt>
+                <AddPhraseActions />
+              </>
+            )}
+            <View className="flex-row flex-wrap gap-3">
+              {GAME_MODES.map((mode) => (
+                <GameTile
+                  key={mode}
+                  mode={mode}
+                  figures={figures}
+                  targetLang={journey.targetLang}
+                />
+              ))}
+            </View>
+          </>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+export function HubScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <RequireJourney title={t('tabs.practice')}>
+      {(journey) => <Hub journey={journey} />}
+    </RequireJourney>
+  );
+}
