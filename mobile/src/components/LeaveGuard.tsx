@@ -12,6 +12,8 @@ interface LeaveGuardProps {
   message?: string;
   confirmLabel?: string;
   cancelLabel?: string;
+  /** The question is about to show. */
+  onPrompt?: () => void;
 }
 
 /** Asks before its screen is removed: by a button, iOS's swipe or Android's back button. */
@@ -21,11 +23,15 @@ export function LeaveGuard({
   message,
   confirmLabel,
   cancelLabel,
+  onPrompt,
 }: LeaveGuardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(isActive, ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(isActive, ({ data }) => {
+    onPrompt?.();
+    setBlockedAction(data.action);
+  });
   if (!blockedAction) {
     return null;
   }

@@ -7,27 +7,9 @@ import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 
+import { AddPhraseActions } from './AddPhraseActions';
 import type { GameMode, Restriction } from './modes';
 import { useRestrictionLabel } from './useRestrictionLabel';
-
-/** The two ways to grow the log. */
-export function AddPhraseActions(): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <>
-      <Button
-        label={t('practice.restriction.askCoach')}
-        icon="comments"
-        onPress={() => router.dismissTo('/coach')}
-      />
-      <Button
-        label={t('practice.restriction.addPhrase')}
-        appearance="surface"
-        onPress={() => router.push('/phrases/new')}
-      />
-    </>
-  );
-}
 
 interface RestrictedModeScreenProps {
   mode: GameMode;
@@ -46,7 +28,11 @@ export function RestrictedModeScreen({
   return (
     <Screen header={<ScreenHeader title={t(`practice.modes.${mode}`)} />}>
       {restriction.type === 'premium' ? (
-        <EmptyState pose="together" title={title} message={t('practice.restriction.premiumMessage')}>
+        <EmptyState
+          pose="together"
+          title={title}
+          message={t('practice.restriction.premiumMessage')}
+        >
           <Button
             label={t('practice.restriction.seePlans')}
             tone="premium"

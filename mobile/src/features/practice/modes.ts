@@ -23,9 +23,7 @@ export const MODE_STYLES: Record<HubMode, { icon: IconName; tone: Tone }> = {
 
 /** Why a mode cannot be played. */
 export type Restriction =
-  | { type: 'tooFewPhrases'; missingCount: number }
-  | { type: 'noPuzzleWord' }
-  | { type: 'premium' };
+  { type: 'tooFewPhrases'; missingCount: number } | { type: 'noPuzzleWord' } | { type: 'premium' };
 
 /** Null if `mode` can be played. The log's size comes first: premium would not unlock the mode. */
 export function getRestriction(

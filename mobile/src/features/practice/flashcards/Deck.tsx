@@ -88,7 +88,11 @@ export function Deck({ journey, phrases }: DeckProps): ReactNode {
           })}
         </Text>
         {canUndo && (
-          <TextButton label={t('practice.flashcards.undo')} icon="rotate-left" onPress={undoGrade} />
+          <TextButton
+            label={t('practice.flashcards.undo')}
+            icon="rotate-left"
+            onPress={undoGrade}
+          />
         )}
       </View>
       {phrase ? (

@@ -40,6 +40,7 @@ interface GameFrameProps extends PropsWithChildren {
   /** Asks before the screen is left, by any means. */
   isLeaveGuarded: boolean;
   leaveMessage?: string;
+  onLeavePrompt?: () => void;
   /** Stays below the content and above the keyboard. */
   footer?: ReactNode;
   /** A FeedbackPanel, which replaces `footer`. */
@@ -56,6 +57,7 @@ export function GameFrame({
   xp,
   isLeaveGuarded,
   leaveMessage,
+  onLeavePrompt,
   footer,
   feedback,
   contentKey,
@@ -93,6 +95,7 @@ export function GameFrame({
         message={leaveMessage ?? t('practice.frame.leaveMessage')}
         confirmLabel={t('practice.frame.leave')}
         cancelLabel={t('practice.frame.stay')}
+        onPrompt={onLeavePrompt}
       />
     </Screen>
   );

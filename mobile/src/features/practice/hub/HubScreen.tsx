@@ -10,8 +10,8 @@ import { Text } from '@/components/Text';
 import type { Journey } from '@/domain/journeys';
 import { RequireJourney } from '@/features/journeys/RequireJourney';
 
+import { AddPhraseActions } from '../AddPhraseActions';
 import { GAME_MODES } from '../modes';
-import { AddPhraseActions } from '../RestrictedModeScreen';
 import { GameTile } from './GameTile';
 import { useHubFigures } from './hubFigures';
 

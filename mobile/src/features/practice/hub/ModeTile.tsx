@@ -40,9 +40,7 @@ export function ModeTile(props: ModeTileProps): ReactNode {
     >
       <View className="flex-row items-start justify-between">
         <IconTile {...MODE_STYLES[mode]} appearance={isDisabled ? 'inset' : 'tint'} />
-        {status === 'locked' && (
-          <IconTile icon="lock" tone="premium" appearance="fill" size={28} />
-        )}
+        {status === 'locked' && <IconTile icon="lock" tone="premium" appearance="fill" size={28} />}
       </View>
       <View>
         <Text variant="cardTitle" android_hyphenationFrequency="normal">
