@@ -135,3 +135,7 @@ test('assigning a field that another column has swaps the two', () => {
     null,
   ]);
 });
+
+test('an Anki export that a spreadsheet saved with another delimiter is read', () => {
+  expect(parsePairs('#separator:tab;\n#html:true;\n<b>hola</b>;hi\n')).toEqual([['hola', 'hi']]);
+});

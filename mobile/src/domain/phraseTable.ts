@@ -60,10 +60,12 @@ export function readPhraseTable(
   const ankiHeader = readAnkiHeader(text);
   const excelDelimiter = EXCEL_DELIMITER_LINE.exec(text)?.[1];
   const body = clearLines(text, ankiHeader?.lineCount ?? (excelDelimiter ? 1 : 0));
+  // Saving from a spreadsheet changes the delimiter but keeps the line that declared the old one.
+  const declaredDelimiter = ankiHeader?.delimiter ?? excelDelimiter;
   const delimiter =
-    ankiHeader?.delimiter ??
-    excelDelimiter ??
-    detectDelimiter(body, (rows) => findHeaderIndex(rows, extraHeadings) !== -1);
+    declaredDelimiter && body.includes(declaredDelimiter)
+      ? declaredDelimiter
+      : detectDelimiter(body, (rows) => findHeaderIndex(rows, extraHeadings) !== -1);
   const allRows = readRows(body, delimiter, IMPORT_LIMITS.rowCount + HEADER_SEARCH_ROW_COUNT + 1);
 
   const headerIndex = ankiHeader ? -1 : findHeaderIndex(allRows, extraHeadings);
