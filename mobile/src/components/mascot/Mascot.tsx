@@ -81,6 +81,7 @@ const POSES = {
   ),
   /** The learner's bird alone, beside a speech bubble. */
   speaking: <Bird plumage="teal" eye="open" />,
+  partnerSpeaking: <Bird plumage="pink" eye="open" />,
 };
 
 export type MascotPose = keyof typeof POSES;
@@ -91,7 +92,7 @@ interface MascotProps {
 }
 
 export function Mascot({ pose = 'together', width }: MascotProps): ReactNode {
-  const viewBoxWidth = pose === 'speaking' ? 132 : 240;
+  const viewBoxWidth = pose === 'speaking' || pose === 'partnerSpeaking' ? 132 : 240;
   const viewBoxHeight = 170;
   return (
     <View aria-hidden>

@@ -1,4 +1,5 @@
 import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import {
   createOwnLesson,
@@ -11,6 +12,8 @@ import {
   type OwnLessonRequest,
 } from '@/api/generated';
 import type { QueryState } from '@/components/QueryContent';
+import type { Journey } from '@/domain/journeys';
+import { COACH_STATUS_KEY } from '@/features/coach/useCoachStatus';
 import { useAccount } from '@/providers/accountContext';
 import { useCachedQuery, useLocalQuery } from '@/providers/queries';
 import { deleteDocument, setDocument } from '@/storage/documents';
@@ -51,13 +54,19 @@ export function useLessonCatalog(journeyId: string): QueryState<LessonCatalog> {
   return { ...query, data: { ...query.data, lessons } };
 }
 
-export function useLesson(journeyId: string, lessonId: string): QueryState<Lesson> {
-  const { syncEngine } = useAccount();
-  return useCachedQuery(getLessonKey(journeyId, lessonId), async (client) => {
-    // The server words the phrases for the genders in the synced journey.
+export function useLesson(journey: Journey, lessonId: string): QueryState<Lesson> {
+  const { queryClient, syncEngine } = useAccount();
+  const { id: journeyId, speakerGender, partnerGender } = journey;
+  const key = getLessonKey(journeyId, lessonId);
+  const query = useCachedQuery(key, async (client) => {
     await syncEngine.requestSync();
     return getLesson({ client, path: { journeyId, lessonId }, timeout: WRITING_TIMEOUT_MS });
   });
+  // The server words the phrases for the genders in the synced journey.
+  useEffect(() => {
+    void queryClient.invalidateQueries({ queryKey: [key] }, { cancelRefetch: false });
+  }, [key, partnerGender, queryClient, speakerGender]);
+  return query;
 }
 
 export function useCreateLesson(
@@ -75,7 +84,10 @@ export function useCreateLesson(
       });
       await setDocument(store, getLessonKey(journeyId, lesson.id), lesson);
     },
-    onSettled: () => void queryClient.invalidateQueries({ queryKey: [getListKey(journeyId)] }),
+    onSettled: () => {
+      void queryClient.invalidateQueries({ queryKey: [getListKey(journeyId)] });
+      void queryClient.invalidateQueries({ queryKey: [COACH_STATUS_KEY] });
+    },
     meta: { isErrorShown: true },
   });
 }

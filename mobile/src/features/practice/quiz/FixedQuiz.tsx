@@ -29,7 +29,9 @@ interface FixedQuizProps extends Omit<SessionOptions, 'isPaused'> {
   phrases: FixedPhrase[];
   languages: PhraseLanguages;
   leaveMessage?: string;
+  questionHeader?: ReactNode;
   onFinish: (score: { correct: number; total: number }) => void;
+  summaryTitle?: string;
   /** Stands below the summary's figures. */
   summaryContent?: ReactNode;
   summaryActions?: ReactNode;
@@ -40,7 +42,9 @@ export function FixedQuiz({
   phrases,
   languages,
   leaveMessage,
+  questionHeader,
   onFinish,
+  summaryTitle,
   summaryContent,
   summaryActions,
   ...sessionOptions
@@ -55,7 +59,12 @@ export function FixedQuiz({
 
   if (session.isFinished) {
     return (
-      <SessionSummary session={session} languages={languages} actions={summaryActions}>
+      <SessionSummary
+        session={session}
+        languages={languages}
+        title={summaryTitle}
+        actions={summaryActions}
+      >
         {summaryContent}
       </SessionSummary>
     );
@@ -66,6 +75,7 @@ export function FixedQuiz({
       questions={questions}
       languages={languages}
       leaveMessage={leaveMessage}
+      questionHeader={questionHeader}
       onFinish={finishRound}
     />
   );

@@ -24,6 +24,8 @@ interface QuizProps {
   questions: Question[];
   languages: PhraseLanguages;
   leaveMessage?: string;
+  /** Stands above each question. */
+  questionHeader?: ReactNode;
   /** The feedback to the last question was dismissed. */
   onFinish: () => void;
 }
@@ -34,6 +36,7 @@ export function Quiz({
   questions,
   languages,
   leaveMessage,
+  questionHeader,
   onFinish,
 }: QuizProps): ReactNode {
   const { t } = useTranslation();
@@ -110,6 +113,7 @@ export function Quiz({
       feedback={feedback}
       contentKey={questionIndex}
     >
+      {questionHeader}
       <QuestionPrompt question={question} languages={languages} />
       {question.type === 'typing' ? (
         <TypedAnswerField

@@ -1,0 +1,1 @@
+export { WordSetScreen as default } from '@/features/dictionary/WordSetScreen';

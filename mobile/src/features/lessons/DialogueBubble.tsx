@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Mascot } from '@/components/mascot/Mascot';
+import { Text } from '@/components/Text';
+import type { PhraseDraft } from '@/domain/phrases';
+import { PlayButton } from '@/features/audio/PlayButton';
+import type { PhraseLanguages } from '@/features/phrases/PhraseContent';
+import { useTheme } from '@/theme/useTheme';
+
+const SPEAKER_STYLES = {
+  other: {
+    pose: 'partnerSpeaking',
+    rowClassName: 'flex-row pe-4',
+    bubbleClassName: 'rounded-es-md bg-partner-tint',
+    color: 'partner-text',
+  },
+  learner: {
+    pose: 'speaking',
+    rowClassName: 'flex-row-reverse ps-4',
+    bubbleClassName: 'rounded-ee-md bg-primary-tint',
+    color: 'primary-text',
+  },
+} as const;
+
+interface DialogueBubbleProps {
+  speaker: keyof typeof SPEAKER_STYLES;
+  line: PhraseDraft;
+  languages: PhraseLanguages;
+  /** Hides the line's target, and stands above its meaning instead. */
+  prompt?: string;
+}
+
+/** One line of a dialogue, beside its speaker's bird. */
+export function DialogueBubble({
+  speaker,
+  line,
+  languages,
+  prompt,
+}: DialogueBubbleProps): ReactNode {
+  const { isRtl } = useTheme();
+  const { pose, rowClassName, bubbleClassName, color } = SPEAKER_STYLES[speaker];
+  const isOnRight = (speaker === 'learner') !== isRtl;
+  return (
+    <View className={`items-end gap-1 ${rowClassName}`}>
+      <View style={{ transform: [{ scaleX: isOnRight ? -1 : 1 }] }}>
+        <Mascot pose={pose} width={56} />
+      </View>
+      <View
+        className={`shrink flex-row items-center gap-3 rounded-card px-3.5 py-3 ${bubbleClassName}`}
+      >
+        {prompt ? (
+          <View className="shrink items-start">
+            <Text variant="caption" color={color} className="uppercase">
+              {prompt}
+            </Text>
+            <Text variant="cardTitle" language={languages.baseLang}>
+              {line.meaning}
+            </Text>
+          </View>
+        ) : (
+          <>
+            <View className="shrink items-start">
+              <Text variant="cardTitle" language={languages.targetLang}>
+                {line.target}
+              </Text>
+              {line.romanization && (
+                <Text variant="label" color={color} language="en">
+                  {line.romanization}
+                </Text>
+              )}
+              <Text variant="small" language={languages.baseLang}>
+                {line.meaning}
+              </Text>
+            </View>
+            <PlayButton text={line.target} language={languages.targetLang} />
+          </>
+        )}
+      </View>
+    </View>
+  );
+}
