@@ -1,7 +1,7 @@
 from datetime import datetime
 from typing import Any, ClassVar
 
-from sqlalchemy import URL, DateTime, MetaData, Text, make_url
+from sqlalchemy import URL, DateTime, MetaData, Result, Text, make_url
 from sqlalchemy.ext.asyncio import async_sessionmaker, create_async_engine
 from sqlalchemy.orm import DeclarativeBase
 
@@ -26,6 +26,12 @@ class Base(DeclarativeBase):
 
 def get_driver_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def list_row_dicts(result: Result[Any]) -> list[dict[str, Any]]:
+    """For large reads: Pydantic validates dicts several times faster than ORM objects or rows."""
+    column_names = list(result.keys())
+    return [dict(zip(column_names, row, strict=True)) for row in result]
 
 
 class Database:

@@ -4,7 +4,6 @@ from datetime import UTC, date, datetime
 from typing import Annotated
 
 from pydantic import (
-    AfterValidator,
     AwareDatetime,
     BaseModel,
     ConfigDict,
@@ -29,15 +28,9 @@ class CamelModel(BaseModel):
     )
 
 
-def validate_time_range(value: datetime) -> datetime:
-    if not EARLIEST_TIME <= value < LATEST_TIME:
-        raise ValueError("the year must be between 1970 and 2999")
-    return value.astimezone(UTC)
-
-
 def format_timestamp(value: datetime) -> str:
     """Format like JavaScript's `toISOString`, so that the app can compare timestamps as text."""
-    return value.astimezone(UTC).isoformat(timespec="milliseconds").replace("+00:00", "Z")
+    return value.astimezone(UTC).isoformat(timespec="milliseconds").removesuffix("+00:00") + "Z"
 
 
 # PostgreSQL cannot store NUL. Pydantic itself refuses lone surrogates in a constrained string.
@@ -50,7 +43,7 @@ PhraseDetailText = Annotated[Text, Field(max_length=1000)]
 
 Timestamp = Annotated[
     AwareDatetime,
-    AfterValidator(validate_time_range),
+    Field(ge=EARLIEST_TIME, lt=LATEST_TIME),
     PlainSerializer(format_timestamp, when_used="json"),
 ]
 CalendarDate = Annotated[date, Field(ge=EARLIEST_TIME.date(), lt=LATEST_TIME.date())]

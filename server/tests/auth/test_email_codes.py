@@ -108,3 +108,11 @@ async def test_a_mail_failure_is_reported_and_allows_a_retry_at_once(flow, servi
 
     assert "We couldn’t send the email" in failed_page.text
     assert (await flow.request_code()).status_code == 200
+
+
+async def test_deleting_an_account_removes_its_pending_codes(create_account, flow, code):
+    account = await create_account(email=flow.email)
+
+    await account.client.delete("/me")
+
+    assert (await flow.submit_code(code)).status_code == 400

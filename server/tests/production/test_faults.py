@@ -12,7 +12,7 @@ import pytest
 from dev.operations import build_session
 from tests.audio_clips import encode_tone
 from tests.couples import request_upload, send_item, upload_recording
-from tests.production.postgres import PrivatePostgres
+from tests.production.postgres import PrivatePostgres, find_postgres_program
 from tests.production.processes import wait_until
 from tests.production.stack import receive_event
 
@@ -152,3 +152,24 @@ async def test_without_the_file_store_only_recordings_fail(stack, couple):
 
     assert refused_upload.json()["code"] == "service_unavailable"
     assert traffic.failures == []
+
+
+async def test_after_a_restore_from_backup_no_device_skips_a_new_write(stack, postgres, account):
+    """Follows the steps of docs/deployment.md."""
+
+    def run_program(name, *arguments):
+        stack.run_command(find_postgres_program(name), "--dbname", postgres.url, *arguments)
+
+    journey_id = await account.create_journey()
+    run_program("pg_dump", "--format", "custom", "--file", "backup.dump")
+    cursor = (await account.sync(build_session(journey_id)))["cursor"]
+    await stack.api.stop()
+
+    run_program("pg_restore", "--clean", "--if-exists", "--single-transaction", "backup.dump")
+    run_program("psql", "--command", "UPDATE users SET sync_version = sync_version + 1000000000")
+    await stack.start_api()
+    new_session = build_session(journey_id)
+    await account.add_device().sync(new_session)
+
+    pulled_sessions = (await account.sync(cursor=cursor))["changes"]["sessions"]
+    assert [session["id"] for session in pulled_sessions] == [new_session["entityId"]]

@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass, field
 from uuid import UUID
 
-from sqlalchemy import Uuid, any_, delete, func, literal, select, union_all
+from sqlalchemy import Uuid, any_, bindparam, delete, func, select, union_all
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm.attributes import flag_modified
@@ -33,6 +33,19 @@ MUTABLE_PHRASE_COLUMNS = [
     "updated_at",
     "updated_by_device_id",
 ]
+
+ANY_ID = any_(bindparam("ids", type_=ARRAY(Uuid)))
+SELECT_PHRASES = select(Phrase).where(Phrase.id == ANY_ID, Phrase.user_id == bindparam("user_id"))
+SELECT_DELETED_PHRASE_IDS = select(PhraseTombstone.id).where(
+    PhraseTombstone.id == ANY_ID, PhraseTombstone.user_id == bindparam("user_id")
+)
+SELECT_OWNER_IDS = union_all(
+    select(Review.id, Phrase.user_id).join(Phrase).where(Review.id == ANY_ID),
+    *(
+        select(model.id, model.user_id).where(model.id == ANY_ID)
+        for model in (Journey, Phrase, PhraseTombstone, PracticeSession, LessonProgress)
+    ),
+)
 
 
 @dataclass
@@ -71,25 +84,10 @@ async def load_batch(
 ) -> Batch:
     ids = [each.entity_id for each in operations if isinstance(each, EntityOperation)]
     ids += [each.fields.phrase_id for each in operations if isinstance(each, CreateReview)]
-    any_id = any_(literal(ids, ARRAY(Uuid)))
-
-    phrases = await session.scalars(
-        select(Phrase).where(Phrase.id == any_id, Phrase.user_id == user.id)
-    )
-    deleted_phrase_ids = await session.scalars(
-        select(PhraseTombstone.id).where(
-            PhraseTombstone.id == any_id, PhraseTombstone.user_id == user.id
-        )
-    )
-    owners = await session.execute(
-        union_all(
-            select(Review.id, Phrase.user_id).join(Phrase).where(Review.id == any_id),
-            *(
-                select(model.id, model.user_id).where(model.id == any_id)
-                for model in (Journey, Phrase, PhraseTombstone, PracticeSession, LessonProgress)
-            ),
-        )
-    )
+    parameters = {"ids": ids, "user_id": user.id}
+    phrases = await session.scalars(SELECT_PHRASES, parameters)
+    deleted_phrase_ids = await session.scalars(SELECT_DELETED_PHRASE_IDS, parameters)
+    owners = await session.execute(SELECT_OWNER_IDS, parameters)
     return Batch(
         user=user,
         device_id=device_id,

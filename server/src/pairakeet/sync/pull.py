@@ -3,9 +3,10 @@
 from dataclasses import dataclass
 from typing import Any
 
-from sqlalchemy import select, union_all
+from sqlalchemy import Executable, bindparam, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from pairakeet.database import list_row_dicts
 from pairakeet.sync.models import (
     Journey,
     LessonProgress,
@@ -14,11 +15,21 @@ from pairakeet.sync.models import (
     PracticeSession,
     SyncedRow,
 )
-from pairakeet.sync.schemas import SyncChanges
+from pairakeet.sync.schemas import MAX_CURSOR, SyncChanges
 from pairakeet.users.models import User
 
 PAGE_SIZE = 2000
 PAGED_MODELS = (Phrase, PhraseTombstone, PracticeSession, LessonProgress)
+SELECT_CHANGED_ROWS: dict[type[SyncedRow], Executable] = {
+    model: select(model.__table__)
+    .where(
+        model.user_id == bindparam("user_id"),
+        model.sync_version > bindparam("cursor"),
+        model.sync_version <= bindparam("last_version"),
+    )
+    .order_by(model.sync_version)
+    for model in (Journey, *PAGED_MODELS)
+}
 NO_CHANGES = SyncChanges(
     journeys=[], phrases=[], deleted_phrase_ids=[], sessions=[], lesson_progress=[]
 )
@@ -36,19 +47,14 @@ async def pull_changes(session: AsyncSession, user: User, cursor: int) -> Change
         return ChangePage(NO_CHANGES, cursor, has_more=False)
     page_end = await _find_page_end(session, user, cursor)
 
-    async def read_rows(model: type[SyncedRow], last_version: int | None) -> list[dict[str, Any]]:
-        statement = select(model.__table__).where(
-            model.user_id == user.id, model.sync_version > cursor
-        )
-        if last_version is not None:
-            statement = statement.where(model.sync_version <= last_version)
-        result = await session.execute(statement.order_by(model.sync_version))
-        return [row._asdict() for row in result]
+    async def read_rows(model: type[SyncedRow], last_version: int) -> list[dict[str, Any]]:
+        parameters = {"user_id": user.id, "cursor": cursor, "last_version": last_version}
+        return list_row_dicts(await session.execute(SELECT_CHANGED_ROWS[model], parameters))
 
     changes = SyncChanges.model_validate(
         {
             # Journeys are few and not paged, so a row never arrives before its journey.
-            "journeys": await read_rows(Journey, None),
+            "journeys": await read_rows(Journey, MAX_CURSOR),
             "phrases": await read_rows(Phrase, page_end),
             "deleted_phrase_ids": [row["id"] for row in await read_rows(PhraseTombstone, page_end)],
             "sessions": await read_rows(PracticeSession, page_end),

@@ -28,6 +28,8 @@ from pairakeet.sync.entities import (
 )
 
 MAX_OPERATION_COUNT = 500
+# The largest integer that JavaScript holds exactly.
+MAX_CURSOR = 2**53 - 1
 
 
 class Operation(CamelModel):
@@ -120,7 +122,7 @@ SyncOperation = Annotated[
 
 class SyncRequest(CamelModel):
     device_id: UUID
-    cursor: Annotated[int, Field(ge=0, le=2**53)]
+    cursor: Annotated[int, Field(ge=0, le=MAX_CURSOR)]
     """0 at first, then the `cursor` of the last response."""
     operations: Annotated[list[SyncOperation], Field(max_length=MAX_OPERATION_COUNT)]
 

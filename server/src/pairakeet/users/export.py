@@ -1,5 +1,6 @@
 """Everything that the server stores for one user, as one JSON document."""
 
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import select
@@ -10,6 +11,7 @@ from pairakeet.billing.service import get_entitlement
 from pairakeet.clock import get_now
 from pairakeet.coach.models import CoachMessage
 from pairakeet.coach.schemas import CoachExchange
+from pairakeet.database import list_row_dicts
 from pairakeet.lessons.models import OwnLesson
 from pairakeet.lessons.schemas import Lesson
 from pairakeet.partner.links import get_link_state
@@ -60,8 +62,11 @@ class AccountExport(CamelModel):
 
 
 async def build_account_export(session: AsyncSession, user: User) -> AccountExport:
-    reviews = await session.scalars(
-        select(Review).join(Phrase).where(Phrase.user_id == user.id).order_by(Review.reviewed_at)
+    reviews = await session.execute(
+        select(Review.__table__)
+        .join(Phrase)
+        .where(Phrase.user_id == user.id)
+        .order_by(Review.reviewed_at)
     )
     return AccountExport.model_validate(
         {
@@ -71,7 +76,7 @@ async def build_account_export(session: AsyncSession, user: User) -> AccountExpo
             "link": (await get_link_state(session, user)).link,
             "journeys": await _list_rows(session, Journey, user.id),
             "phrases": await _list_rows(session, Phrase, user.id),
-            "reviews": list(reviews),
+            "reviews": list_row_dicts(reviews),
             "sessions": await _list_rows(session, PracticeSession, user.id),
             "lesson_progress": await _list_rows(session, LessonProgress, user.id),
             "coach_history": await _list_journey_rows(session, CoachMessage, user.id),
@@ -84,9 +89,9 @@ async def build_account_export(session: AsyncSession, user: User) -> AccountExpo
 
 async def _list_rows(
     session: AsyncSession, model: type[SyncedRow], user_id: UUID
-) -> list[SyncedRow]:
-    statement = select(model).where(model.user_id == user_id).order_by(model.sync_version)
-    return list(await session.scalars(statement))
+) -> list[dict[str, Any]]:
+    statement = select(model.__table__).where(model.user_id == user_id)
+    return list_row_dicts(await session.execute(statement.order_by(model.sync_version)))
 
 
 async def _list_journey_rows(

@@ -51,6 +51,6 @@ async def delete_account(
     await lock_user(session, user.id)
     await end_link(session, user.id)
     job = DeleteRecordings(recording_ids=await list_recordings_to_erase(session, user.id))
-    await delete_user(session, user.id)
+    await delete_user(session, user)
     await publish_event(session, user.id, Event(type=EventType.SESSION_REVOKED))
     background_tasks.add_task(services.job_queue.enqueue_job, job)

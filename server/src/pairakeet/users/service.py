@@ -5,6 +5,7 @@ from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from pairakeet.auth.models import EmailCode
 from pairakeet.errors import ApiError, ErrorCode
 from pairakeet.users.models import DeletedAccount, User
 
@@ -26,10 +27,11 @@ async def lock_user(session: AsyncSession, user_id: UUID) -> User:
     return user
 
 
-async def delete_user(session: AsyncSession, user_id: UUID) -> None:
+async def delete_user(session: AsyncSession, user: User) -> None:
     """Delete the user's row. Foreign keys cascade to everything that they own."""
-    await session.execute(delete(User).where(User.id == user_id))
-    session.add(DeletedAccount(user_id_digest=_get_digest(user_id)))
+    await session.execute(delete(EmailCode).where(EmailCode.email == user.email))
+    await session.execute(delete(User).where(User.id == user.id))
+    session.add(DeletedAccount(user_id_digest=_get_digest(user.id)))
 
 
 async def is_account_deleted(session: AsyncSession, user_id: UUID) -> bool:
