@@ -46,6 +46,7 @@ export interface AccountOptions {
   email?: string;
   displayName?: string;
   hasDemoHistory?: boolean;
+  hasDemoPartner?: boolean;
   isPremium?: boolean;
   questionsUsed?: number;
 }
