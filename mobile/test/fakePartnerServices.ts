@@ -3,15 +3,18 @@ const RECORDED_BYTES = new Uint8Array([1, 2, 3]);
 export function createFakeMicrophone() {
   const microphone = {
     permission: 'granted',
+    isPresent: jest.fn(async () => true),
     getPermission: async () => microphone.permission,
     requestPermission: async () => microphone.permission,
     openSettings: jest.fn(async () => undefined),
     isRecording: false,
+    isInterrupted: false,
     startRecording: jest.fn(async () => {
       const startTime = Date.now();
       microphone.isRecording = true;
       return {
         getLevel: () => 0.5,
+        isInterrupted: () => microphone.isInterrupted,
         async stop() {
           microphone.isRecording = false;
           return { bytes: RECORDED_BYTES, format: 'm4a', durationMs: Date.now() - startTime };

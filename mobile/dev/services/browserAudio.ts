@@ -40,6 +40,10 @@ function closeStream(stream: MediaStream): void {
 }
 
 export const browserMicrophone: Microphone = {
+  async isPresent() {
+    const devices = await navigator.mediaDevices.enumerateDevices();
+    return devices.some(({ kind }) => kind === 'audioinput');
+  },
   async getPermission() {
     return PERMISSIONS[(await navigator.permissions.query({ name: 'microphone' })).state];
   },
@@ -70,6 +74,7 @@ export const browserMicrophone: Microphone = {
         analyser.getFloatTimeDomainData(samples);
         return Math.min(1, Math.max(0, ...samples) ** 0.5);
       },
+      isInterrupted: () => !stream.active,
       async stop() {
         const durationMs = Math.round(performance.now() - startTime);
         recorder.stop();

@@ -20,11 +20,15 @@ export interface RecordedClip extends AudioClip {
 export interface ActiveRecording {
   /** The current input level, between 0 and 1. */
   getLevel(): number;
+  /** True once the system has taken the microphone away, as for a call. */
+  isInterrupted(): boolean;
   /** Releases the microphone. Call it exactly once, also to discard the recording. */
   stop(): Promise<RecordedClip>;
 }
 
 export interface Microphone {
+  /** Whether the device has a microphone. Needs no permission. */
+  isPresent(): Promise<boolean>;
   /** Never prompts. */
   getPermission(): Promise<MicrophonePermission>;
   /** Prompts if the system still allows it. */
@@ -68,7 +72,21 @@ async function stopRecorder(recorder: AudioRecorder): Promise<RecordedClip> {
   }
 }
 
+async function hasMicrophone(): Promise<boolean> {
+  // Every iOS device has one, and iOS lists it only in recording mode.
+  if (Platform.OS === 'ios') {
+    return true;
+  }
+  const recorder = new AudioModule.AudioRecorder(RECORDING_OPTIONS);
+  try {
+    return recorder.getAvailableInputs().length > 0;
+  } finally {
+    recorder.release();
+  }
+}
+
 export const deviceMicrophone: Microphone = {
+  isPresent: hasMicrophone,
   getPermission: async () => (await getRecordingPermissionsAsync()).status,
   requestPermission: async () => (await requestRecordingPermissionsAsync()).status,
   openSettings: () => Linking.openSettings(),
@@ -87,6 +105,7 @@ export const deviceMicrophone: Microphone = {
         const decibels = recorder.getStatus().metering ?? SILENCE_DECIBELS;
         return Math.min(1, Math.max(0, 1 - decibels / SILENCE_DECIBELS));
       },
+      isInterrupted: () => !recorder.getStatus().isRecording,
       stop: () => stopRecorder(recorder),
     };
   },

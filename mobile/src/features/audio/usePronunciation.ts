@@ -6,6 +6,7 @@ import { loadRecording } from '@/features/recordings/recordingTransfer';
 import { useFormat } from '@/i18n/useFormat';
 import { useAccount } from '@/providers/accountContext';
 import { useServices } from '@/providers/servicesContext';
+import type { AudioClip } from '@/services/audioFiles';
 import { showToast } from '@/stores/toastStore';
 
 const NORMAL_RATE = 1;
@@ -16,6 +17,8 @@ export interface Pronounceable {
   language: string;
   /** The partner's recording, which plays in place of the synthetic voice. */
   recordingId?: string | null;
+  /** Audio of `text` that is already in memory, which plays in place of both. */
+  clip?: AudioClip | null;
 }
 
 interface PlayOptions {
@@ -27,6 +30,7 @@ interface PlayOptions {
 interface Pronunciation {
   /** Resolves when the playback ends. Never rejects: it tells the user of a failure itself. */
   play: (source: Pronounceable, options?: PlayOptions) => Promise<void>;
+  stop: () => void;
   isPlaying: boolean;
 }
 
@@ -39,19 +43,18 @@ export function usePronunciation(): Pronunciation {
   const activeCount = useRef(0);
   const [isPlaying, setIsPlaying] = useState(false);
 
-  useEffect(
-    () => () => {
-      if (activeCount.current > 0) {
-        audioPlayer.stop();
-        void speech.stop();
-      }
-    },
-    [audioPlayer, speech],
-  );
+  const stop = useCallback(() => {
+    if (activeCount.current > 0) {
+      audioPlayer.stop();
+      void speech.stop();
+    }
+  }, [audioPlayer, speech]);
+
+  useEffect(() => stop, [stop]);
 
   const play = useCallback(
     async (
-      { text, language, recordingId }: Pronounceable,
+      { text, language, recordingId, clip: givenClip }: Pronounceable,
       { isSlow, isAutomatic }: PlayOptions = {},
     ) => {
       activeCount.current += 1;
@@ -59,7 +62,9 @@ export function usePronunciation(): Pronunciation {
       try {
         const rate = isSlow ? SLOW_RATE : NORMAL_RATE;
         // A recording that has not reached this device yet falls back to the synthetic voice.
-        const clip = recordingId && (await loadRecording(account, recordingId).catch(() => null));
+        const clip =
+          givenClip ??
+          (recordingId && (await loadRecording(account, recordingId).catch(() => null)));
         if (clip) {
           await speech.stop();
           await audioPlayer.play(clip, rate);
@@ -81,5 +86,5 @@ export function usePronunciation(): Pronunciation {
     [account, audioPlayer, formatLanguageName, speech, t],
   );
 
-  return { play, isPlaying };
+  return { play, stop, isPlaying };
 }

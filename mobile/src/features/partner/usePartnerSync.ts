@@ -1,5 +1,5 @@
-import { focusManager, useQuery } from '@tanstack/react-query';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { subscribeToEvents } from '@/api/eventSocket';
 import type { Event } from '@/api/generated';
@@ -8,6 +8,7 @@ import { mirrorRecordings } from '@/features/recordings/recordingTransfer';
 import { useAccount } from '@/providers/accountContext';
 import { useLocalQuery } from '@/providers/queries';
 import { useServices } from '@/providers/servicesContext';
+import { useIsForeground } from '@/providers/useIsForeground';
 import type { Reader } from '@/storage/localStore';
 import { listPhraseRecordingIds } from '@/storage/recordings';
 import type { Account } from '@/stores/accountStore';
@@ -33,7 +34,7 @@ function useServerEvents(): void {
   const account = useAccount();
   const isOnline = useIsOnline();
   // The system may cut a background app's socket without telling it, so each return opens anew.
-  const isForeground = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const isForeground = useIsForeground();
 
   useEffect(() => {
     if (!isOnline || !isForeground) {

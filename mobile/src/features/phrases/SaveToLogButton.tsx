@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import type { NewPhrase } from '@/storage/phrases';
+import type { Appearance } from '@/theme/surfaces';
 
 import { useSavedPhrase } from './queries';
 import { useAddPhrase } from './useAddPhrase';
@@ -11,6 +12,8 @@ import { useAddPhrase } from './useAddPhrase';
 interface SaveToLogButtonProps {
   journeyId: string;
   phrase: NewPhrase;
+  /** Until the phrase is saved. */
+  appearance?: Appearance;
   isCompact?: boolean;
   className?: string;
 }
@@ -19,6 +22,7 @@ interface SaveToLogButtonProps {
 export function SaveToLogButton({
   journeyId,
   phrase,
+  appearance,
   ...buttonProps
 }: SaveToLogButtonProps): ReactNode {
   const { t } = useTranslation();
@@ -39,6 +43,7 @@ export function SaveToLogButton({
     <Button
       label={t('phrases.saveToLog')}
       icon="bookmark"
+      appearance={appearance}
       onPress={() => mutate(phrase)}
       {...buttonProps}
     />

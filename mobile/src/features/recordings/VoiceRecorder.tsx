@@ -13,12 +13,8 @@ import { useServices } from '@/providers/servicesContext';
 import { ClipPlayer } from './ClipPlayer';
 import { formatDuration } from './formatDuration';
 import { LevelBars } from './LevelBars';
-import {
-  MAX_RECORDING_MS,
-  METER_LEVEL_COUNT,
-  type Recorder,
-  type RecorderProblem,
-} from './useRecorder';
+import { MAX_RECORDING_MS, type CaptureProblem } from './useAudioCapture';
+import type { Recorder } from './useRecorder';
 
 interface VoiceRecorderProps {
   recorder: Recorder;
@@ -26,7 +22,7 @@ interface VoiceRecorderProps {
   hint: string;
 }
 
-function ProblemNotice({ problem }: { problem: RecorderProblem }): ReactNode {
+function ProblemNotice({ problem }: { problem: CaptureProblem }): ReactNode {
   const { t } = useTranslation();
   const { microphone } = useServices();
   return (
@@ -47,7 +43,6 @@ function RecorderControls({ recorder, hint }: VoiceRecorderProps): ReactNode {
   const { t } = useTranslation();
   const { clip, progress } = recorder;
   if (progress) {
-    const silence = Array<number>(METER_LEVEL_COUNT - progress.levels.length).fill(0);
     return (
       <Card appearance="outline" tone="danger" className="flex-row items-center gap-3 p-3">
         <IconButton
@@ -58,7 +53,7 @@ function RecorderControls({ recorder, hint }: VoiceRecorderProps): ReactNode {
           size={48}
           onPress={() => void recorder.stop()}
         />
-        <LevelBars levels={[...silence, ...progress.levels]} tone="danger" />
+        <LevelBars levels={progress.levels} tone="danger" />
         <Text variant="label" color="danger-text" language="en">
           {formatDuration(progress.elapsedMs)} / {formatDuration(MAX_RECORDING_MS)}
         </Text>

@@ -1,0 +1,110 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { VoiceScenario } from '@/api/generated';
+import { Card, PressableCard } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { IconTile } from '@/components/IconTile';
+import { Mascot } from '@/components/mascot/Mascot';
+import { Notice } from '@/components/Notice';
+import { SectionHeader } from '@/components/SectionHeader';
+import { Text } from '@/components/Text';
+import type { Journey } from '@/domain/journeys';
+import { SITUATION_STYLES } from '@/features/lessons/situations';
+import { radii } from '@/theme/tokens';
+
+import { useCharacterName } from './useCharacterName';
+import { useMicrophoneAccess } from './useMicrophoneAccess';
+
+interface ScenarioCardProps {
+  scenario: VoiceScenario;
+  journey: Journey;
+  onPress: () => void;
+}
+
+function ScenarioCard({ scenario, journey, onPress }: ScenarioCardProps): ReactNode {
+  const { t } = useTranslation();
+  const title = t(`lessons.situations.${scenario.situationId}`);
+  const characterName = useCharacterName(scenario.characters[0] ?? 'partner', journey);
+  return (
+    <PressableCard
+      label={`${title}, ${characterName}`}
+      onPress={onPress}
+      className="flex-row items-center gap-3 p-3"
+    >
+      <IconTile {...SITUATION_STYLES[scenario.situationId]} />
+      <View className="flex-1">
+        <Text variant="cardTitle">{title}</Text>
+        <Text variant="small" color="muted">
+          {characterName}
+        </Text>
+      </View>
+      <Icon name="chevron-right" size={14} color="muted" />
+    </PressableCard>
+  );
+}
+
+function Banner({ remainingMinutes }: { remainingMinutes: number }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Card appearance="fill" radius={radii.banner}>
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1 gap-1">
+          <Text variant="heading" color="on-fill">
+            {t('voice.picker.title')}
+          </Text>
+          <Text variant="small" color="on-fill">
+            {t('voice.picker.message')}
+          </Text>
+        </View>
+        <Mascot pose="togetherOnFill" width={108} />
+      </View>
+      <View className="flex-row items-center gap-2 self-start rounded-tile bg-white px-3 py-1.5">
+        <Icon name="microphone" size={13} color="on-fill" />
+        <Text variant="label" color="on-fill" className="shrink">
+          {t('voice.minutesLeft', { count: remainingMinutes })}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+interface ScenarioPickerProps {
+  scenarios: VoiceScenario[];
+  journey: Journey;
+  remainingMinutes: number;
+}
+
+export function ScenarioPicker({
+  scenarios,
+  journey,
+  remainingMinutes,
+}: ScenarioPickerProps): ReactNode {
+  const { t } = useTranslation();
+  const microphoneAccess = useMicrophoneAccess();
+
+  // Asking here keeps the system's prompt from interrupting the first press of the talk button.
+  async function openScenario({ situationId }: VoiceScenario): Promise<void> {
+    if (await microphoneAccess.request()) {
+      router.navigate(`/voice/${situationId}`);
+    }
+  }
+
+  return (
+    <>
+      <Banner remainingMinutes={remainingMinutes} />
+      <SectionHeader title={t('voice.picker.scenes')} />
+      {scenarios.map((scenario) => (
+        <ScenarioCard
+          key={scenario.situationId}
+          scenario={scenario}
+          journey={journey}
+          onPress={() => void openScenario(scenario)}
+        />
+      ))}
+      <Notice icon="shield-heart" message={t('voice.picker.privacy')} />
+    </>
+  );
+}

@@ -1,0 +1,147 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { IconButton } from '@/components/IconButton';
+import { Text } from '@/components/Text';
+import { useAnnouncement } from '@/features/practice/frame/useAnnouncement';
+import { formatDuration } from '@/features/recordings/formatDuration';
+import { LevelBars } from '@/features/recordings/LevelBars';
+import { useAudioCapture, type CaptureProgress } from '@/features/recordings/useAudioCapture';
+import { useAccount } from '@/providers/accountContext';
+import { useDocument } from '@/providers/queries';
+import type { AudioClip } from '@/services/audioFiles';
+import { setDocument } from '@/storage/documents';
+
+import type { TurnFailure } from './conversationState';
+import { TalkButton } from './TalkButton';
+import { TurnProblem } from './TurnProblem';
+
+const TAP_MODE_KEY = 'voiceTapMode';
+const SIDE_BUTTON_SIZE = 52;
+
+export type Phase = 'connecting' | 'thinking' | 'speaking' | 'yourTurn';
+
+function useTapMode(): [boolean, (isTapMode: boolean) => void] {
+  const { store } = useAccount();
+  const { mutate } = useMutation({
+    mutationFn: (isTapMode: boolean) => setDocument(store, TAP_MODE_KEY, isTapMode),
+  });
+  return [useDocument<boolean>(TAP_MODE_KEY).data ?? false, mutate];
+}
+
+interface MeterProps {
+  progress: CaptureProgress;
+  tone: 'primary' | 'danger';
+}
+
+function Meter({ progress: { levels, elapsedMs }, tone }: MeterProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View className="w-full flex-row items-center gap-3 px-1">
+      <Text variant="button" color={`${tone}-text`} maxFontSizeMultiplier={1.3}>
+        {t('voice.phase.listening')}
+      </Text>
+      <LevelBars levels={levels} tone={tone} />
+      <Text variant="button" color={`${tone}-text`} language="en" maxFontSizeMultiplier={1.3}>
+        {formatDuration(elapsedMs)}
+      </Text>
+    </View>
+  );
+}
+
+interface TalkControlsProps {
+  phase: Phase;
+  failure: TurnFailure | null;
+  hasHint: boolean;
+  isHintShown: boolean;
+  onToggleHint: () => void;
+  onSend: (clip: AudioClip) => void;
+}
+
+export function TalkControls({
+  phase,
+  failure,
+  hasHint,
+  isHintShown,
+  onToggleHint,
+  onSend,
+}: TalkControlsProps): ReactNode {
+  const { t } = useTranslation();
+  const capture = useAudioCapture({ onRecorded: onSend, keepsInterrupted: false });
+  const [isTapMode, setTapMode] = useTapMode();
+  const [isCancelling, setIsCancelling] = useState(false);
+  const { progress, problem } = capture;
+  const isBusy = phase === 'connecting' || phase === 'thinking';
+  // A screen reader must not talk over the coach, nor into the recording.
+  useAnnouncement(phase === 'speaking' || progress ? null : t(`voice.phase.${phase}`));
+
+  function getInstruction(): string {
+    if (!progress) return t(isTapMode ? 'voice.talk.tap' : 'voice.talk.hold');
+    if (isTapMode) return t('voice.talk.send');
+    return t(isCancelling ? 'voice.talk.releaseToCancel' : 'voice.talk.slideToCancel');
+  }
+
+  return (
+    <>
+      {!progress && !isBusy && <TurnProblem problem={problem} failure={failure} onSend={onSend} />}
+      <View className="items-center">
+        <View className="min-h-8 w-full items-center justify-center">
+          {progress ? (
+            <Meter progress={progress} tone={isCancelling ? 'danger' : 'primary'} />
+          ) : (
+            <Text variant="cardTitle" color={phase === 'speaking' ? 'partner-text' : 'ink'}>
+              {t(`voice.phase.${phase}`)}
+            </Text>
+          )}
+        </View>
+        <Text
+          variant="small"
+          color={isCancelling ? 'danger-text' : 'muted'}
+          isCentered
+          maxFontSizeMultiplier={1.3}
+        >
+          {isBusy ? ' ' : getInstruction()}
+        </Text>
+      </View>
+      <View className="flex-row items-center justify-center gap-8">
+        <IconButton
+          icon="lightbulb"
+          label={t(isHintShown ? 'voice.hint.hide' : 'voice.hint.show')}
+          appearance={isHintShown ? 'fill' : 'tint'}
+          tone="premium"
+          size={SIDE_BUTTON_SIZE}
+          isDisabled={isBusy || !hasHint}
+          onPress={onToggleHint}
+        />
+        <TalkButton
+          capture={capture}
+          isTapMode={isTapMode}
+          isDisabled={isBusy}
+          isCancelling={isCancelling}
+          onCancellingChange={setIsCancelling}
+        />
+        {progress ? (
+          <IconButton
+            icon="xmark"
+            label={t('voice.talk.cancel')}
+            appearance="tint"
+            tone="danger"
+            size={SIDE_BUTTON_SIZE}
+            onPress={() => void capture.cancel()}
+          />
+        ) : (
+          <IconButton
+            icon="hand-pointer"
+            label={t(isTapMode ? 'voice.talk.useHold' : 'voice.talk.useTap')}
+            appearance={isTapMode ? 'fill' : 'tint'}
+            tone="info"
+            size={SIDE_BUTTON_SIZE}
+            onPress={() => setTapMode(!isTapMode)}
+          />
+        )}
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,105 @@
+import { Fragment, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import type { VoiceLine } from '@/api/generated';
+import { Badge } from '@/components/Badge';
+import { SlideIn } from '@/components/SlideIn';
+import type { Journey } from '@/domain/journeys';
+import { QuestionBubble } from '@/features/coach/Bubbles';
+import { TypingIndicator } from '@/features/coach/TypingIndicator';
+
+import { CoachTurnCard } from './CoachTurnCard';
+import type { ConversationState, Exchange } from './conversationState';
+import { CorrectionCard, HintCard } from './Suggestions';
+
+function LearnerTurn({ exchange, journey }: { exchange: Exchange; journey: Journey }): ReactNode {
+  const { t } = useTranslation();
+  const { utterance, turn } = exchange;
+  if (!utterance) {
+    return null;
+  }
+  return (
+    <View className="gap-1.5 ps-7">
+      <QuestionBubble text={utterance} language={journey.targetLang} />
+      {turn.correction ? (
+        <CorrectionCard correction={turn.correction} journey={journey} />
+      ) : (
+        <View className="flex-row justify-end">
+          <Badge label={t('voice.turn.wellSaid')} icon="check" tone="primary" />
+        </View>
+      )}
+    </View>
+  );
+}
+
+interface TranscriptProps {
+  state: ConversationState;
+  journey: Journey;
+  hint: VoiceLine | null;
+  isThinking: boolean;
+  isSpeaking: boolean;
+}
+
+export function Transcript({
+  state: { exchanges, pending },
+  journey,
+  hint,
+  isThinking,
+  isSpeaking,
+}: TranscriptProps): ReactNode {
+  const scrollView = useRef<ScrollView>(null);
+  const isMotionReduced = useReducedMotion();
+  const scrollToEnd = (): void => scrollView.current?.scrollToEnd({ animated: !isMotionReduced });
+  // Only a new item scrolls. Opening an earlier translation changes the height too, and must not.
+  const endKey = [exchanges.length, pending?.text, hint?.target, isThinking].join();
+  const scrolledKey = useRef('');
+
+  function scrollToNewItem(): void {
+    if (scrolledKey.current !== endKey) {
+      scrolledKey.current = endKey;
+      scrollToEnd();
+    }
+  }
+
+  return (
+    <ScrollView
+      ref={scrollView}
+      tabIndex={0}
+      contentContainerClassName="gap-3 px-4 pb-4 pt-1"
+      onContentSizeChange={scrollToNewItem}
+      onLayout={scrollToEnd}
+    >
+      {exchanges.map((exchange, index) => {
+        const isLatest = index === exchanges.length - 1;
+        return (
+          <Fragment key={index}>
+            <LearnerTurn exchange={exchange} journey={journey} />
+            <SlideIn distance={16}>
+              <View className="pe-7">
+                <CoachTurnCard
+                  exchange={exchange}
+                  journey={journey}
+                  isLatest={isLatest}
+                  isSpeaking={isLatest && isSpeaking}
+                />
+              </View>
+            </SlideIn>
+          </Fragment>
+        );
+      })}
+      {hint && (
+        <View className="ps-7">
+          <HintCard hint={hint} journey={journey} />
+        </View>
+      )}
+      {pending && (
+        <View className="ps-7">
+          <QuestionBubble text={pending.text ?? '…'} language={journey.targetLang} />
+        </View>
+      )}
+      {isThinking && <TypingIndicator />}
+    </ScrollView>
+  );
+}
