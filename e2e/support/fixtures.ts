@@ -49,6 +49,7 @@ export interface AccountOptions {
   hasDemoPartner?: boolean;
   isPremium?: boolean;
   questionsUsed?: number;
+  voiceSecondsUsed?: number;
 }
 
 export interface TestAccount {
