@@ -1,0 +1,59 @@
+import Constants from 'expo-constants';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Mascot } from '@/components/mascot/Mascot';
+import { Row, RowGroup } from '@/components/RowGroup';
+import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { Text } from '@/components/Text';
+
+const SECTIONS = [
+  {
+    name: 'privacy',
+    topics: [
+      { name: 'stored', icon: 'database', tone: 'info' },
+      { name: 'coach', icon: 'comments', tone: 'primary' },
+      { name: 'partner', icon: 'heart', tone: 'partner' },
+      { name: 'crashes', icon: 'bug', tone: 'streak' },
+    ],
+  },
+  {
+    name: 'credits',
+    topics: [
+      { name: 'content', icon: 'robot', tone: 'premium' },
+      { name: 'cldr', icon: 'globe', tone: 'info' },
+      { name: 'font', icon: 'font', tone: 'primary' },
+      { name: 'icons', icon: 'icons', tone: 'streak' },
+    ],
+  },
+] as const;
+
+export function AboutScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen header={<ScreenHeader title={t('settings.about.title')} />}>
+      <View className="items-center">
+        <Mascot width={150} />
+        <Text variant="title">Pairakeet</Text>
+        <Text variant="small" color="muted">
+          {t('settings.about.version', { version: Constants.expoConfig?.version })}
+        </Text>
+      </View>
+      {SECTIONS.map((section) => (
+        <RowGroup key={section.name} title={t(`settings.about.${section.name}`)}>
+          {section.topics.map(({ name, icon, tone }) => (
+            <Row
+              key={name}
+              icon={icon}
+              tone={tone}
+              label={t(`settings.about.${name}.title`)}
+              detail={t(`settings.about.${name}.text`)}
+            />
+          ))}
+        </RowGroup>
+      ))}
+    </Screen>
+  );
+}
