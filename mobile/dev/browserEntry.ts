@@ -47,6 +47,7 @@ if (!isSignInPopup) {
     microphone: browserMicrophone,
     network: deviceNetwork,
     push: createBrowserPush(apiUrl),
+    reportError: console.error,
     secureStorage: browserStorage,
     sharing: browserSharing,
     signInBrowser: deviceSignInBrowser,

@@ -19,4 +19,5 @@ registerApp({
   ...deviceServices,
   createBilling: buildFakeBilling({ ...deviceServices, promptOutcome: promptOutcomeOnPhone }),
   push: createPhonePush(deviceServices.apiUrl),
+  reportError: console.error,
 });

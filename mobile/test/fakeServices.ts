@@ -31,6 +31,19 @@ function createFakeNetwork() {
   };
 }
 
+function createFakeReminders() {
+  /** `promptAnswer` is what the user answers when asked for permission. */
+  const device = { permission: 'askable', promptAnswer: 'granted', reminders: [] };
+  return {
+    device,
+    getPermission: async () => device.permission,
+    requestPermission: async () => (device.permission = device.promptAnswer),
+    openSettings: jest.fn(async () => undefined),
+    scheduleReminders: async (reminders) => void (device.reminders = reminders),
+    cancelReminders: async () => void (device.reminders = []),
+  };
+}
+
 export function createFakeServices() {
   return {
     apiUrl: 'http://api.test',
@@ -44,7 +57,8 @@ export function createFakeServices() {
     DateTimePicker: FakeDateTimePicker,
     microphone: createFakeMicrophone(),
     network: createFakeNetwork(),
-    push: createFakePush(),
+    push: { ...createFakePush(), ...createFakeReminders() },
+    reportError: jest.fn(),
     secureStorage: createFakeStorage(),
     sharing: { copyText: jest.fn(), shareText: jest.fn(), shareImage: jest.fn() },
     signInBrowser: {

@@ -1,5 +1,6 @@
 import type { Push } from '@/services/push';
 
+import { browserReminders } from './browserReminders';
 import { createFakeRegistration } from './fakePush';
 
 const BANNER_DURATION_MS = 6000;
@@ -25,6 +26,7 @@ export function createBrowserPush(apiUrl: string): Push {
   const receiveListeners = new Set<(itemId: string) => void>();
   const openListeners = new Set<(itemId: string) => void>();
   return {
+    ...browserReminders,
     register: createFakeRegistration(apiUrl, ({ title, body, data: { itemId } }) => {
       receiveListeners.forEach((listener) => listener(itemId));
       showBanner(title, body, () => openListeners.forEach((listener) => listener(itemId)));

@@ -1,6 +1,6 @@
 import { scheduleNotificationAsync } from 'expo-notifications';
 
-import { devicePush, requestNotificationPermission, type Push } from '@/services/push';
+import { devicePush, type Push } from '@/services/push';
 
 import { createFakeRegistration } from './fakePush';
 
@@ -12,6 +12,7 @@ export function createPhonePush(apiUrl: string): Push {
   );
   return {
     ...devicePush,
-    register: async () => ((await requestNotificationPermission()) ? register() : null),
+    register: async () =>
+      (await devicePush.requestPermission()) === 'granted' ? register() : null,
   };
 }

@@ -3,6 +3,7 @@ import type { DatabaseFiles } from '@/storage/sqlDatabase';
 import type { WithAudioForm } from './audioFiles';
 import type { AudioPlayer } from './audioPlayer';
 import type { CreateBilling } from './billing';
+import type { ReportError } from './crashReports';
 import type { DateTimePicker } from './dateTimePicker';
 import type { Files } from './files';
 import type { Microphone } from './microphone';
@@ -30,6 +31,7 @@ export interface AppServices {
   microphone: Microphone;
   network: Network;
   push: Push;
+  reportError: ReportError;
   secureStorage: SecureStorage;
   sharing: Sharing;
   signInBrowser: SignInBrowser;

@@ -18,7 +18,8 @@ import { createDeviceSocket } from './sockets';
 import { deviceSpeech } from './speech';
 import { applyDeviceAppearance } from './systemAppearance';
 
-export function createDeviceServices(apiUrl: string): AppServices {
+/** `reportError` is left to the entry point, so that only the release bundles Sentry. */
+export function createDeviceServices(apiUrl: string): Omit<AppServices, 'reportError'> {
   return {
     apiUrl,
     applySystemAppearance: applyDeviceAppearance,

@@ -1,11 +1,13 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import { deviceReminders, type Reminders } from './reminders';
+
 type Unsubscribe = () => void;
 
-export interface Push {
+export interface Push extends Reminders {
   /**
-   * Asks for permission if it was never asked, and resolves to this device's token, or to null
+   * Asks for permission if the system allows, and resolves to this device's token, or to null
    * without permission. `channelName` names the notifications in Android's settings.
    */
   register(channelName: string): Promise<string | null>;
@@ -23,14 +25,9 @@ function getItemId({ request }: Notifications.Notification): string | null {
   return typeof itemId === 'string' ? itemId : null;
 }
 
-export async function requestNotificationPermission(): Promise<boolean> {
-  const { status, granted } = await Notifications.getPermissionsAsync();
-  return status === 'undetermined'
-    ? (await Notifications.requestPermissionsAsync()).granted
-    : granted;
-}
-
 export const devicePush: Push = {
+  ...deviceReminders,
+
   async register(channelName) {
     // Android 13 shows its permission prompt only once a channel exists.
     if (Platform.OS === 'android') {
@@ -39,7 +36,7 @@ export const devicePush: Push = {
         importance: Notifications.AndroidImportance.HIGH,
       });
     }
-    if (!(await requestNotificationPermission())) {
+    if ((await deviceReminders.requestPermission()) !== 'granted') {
       return null;
     }
     const { type, data } = await Notifications.getDevicePushTokenAsync();

@@ -39,7 +39,7 @@ function activateAccount(services: AppServices, store: LocalStore, token: string
   });
   const queryClient = createQueryClient();
   store.subscribe((tables) => invalidateTables(queryClient, tables));
-  const syncEngine = createSyncEngine({ store, apiClient });
+  const syncEngine = createSyncEngine({ store, apiClient, onError: services.reportError });
   const account: Account = { token, apiClient, store, syncEngine, queryClient };
   useAccountStore.setState({ account });
 }
@@ -93,7 +93,12 @@ export async function closeAccount(
   account: Account,
   localData: 'keep' | 'delete',
 ): Promise<void> {
+  // The event socket reports a deletion too, and may do so before the request returns.
+  if (useAccountStore.getState().account !== account) {
+    return;
+  }
   useAccountStore.setState({ account: null });
+  services.push.cancelReminders().catch(services.reportError);
   await account.syncEngine.stop();
   account.queryClient.clear();
   await services.secureStorage.remove(CREDENTIALS_KEY);

@@ -7,6 +7,7 @@ import { useProfileSync } from '@/features/account/useProfile';
 import { OnboardingGate } from '@/features/onboarding/OnboardingGate';
 import { PartnerOverlay } from '@/features/partner/PartnerOverlay';
 import { usePartnerSync } from '@/features/partner/usePartnerSync';
+import { useReminderSchedule } from '@/features/reminders/useReminderSchedule';
 import { FirstSyncScreen } from '@/features/sync/FirstSyncScreen';
 import { useSyncTriggers } from '@/features/sync/useSyncTriggers';
 import { AccountContext, AccountStateContext } from '@/providers/accountContext';
@@ -21,6 +22,7 @@ function AccountNavigator(): ReactNode {
   useProfileSync();
   usePartnerSync();
   useClockRefresh();
+  useReminderSchedule();
   const { data: state, error } = useLocalQuery(
     ['accountState'],
     ['documents', 'journeys', 'syncState'],

@@ -3,6 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { ToastHost } from '@/components/ToastHost';
+import { useSessionRevocation } from '@/features/settings/useSessionRevocation';
 import { ThemeProvider } from '@/providers/ThemeProvider';
 import { useAccountStore } from '@/stores/accountStore';
 
@@ -14,6 +15,7 @@ export function RootLayout(): ReactNode {
   const { isReady } = useLaunch();
   const isSignedIn = useAccountStore(({ account }) => account !== null);
   useDeviceState();
+  useSessionRevocation();
   useEffect(() => {
     if (isReady) {
       SplashScreen.hide();
