@@ -22,6 +22,7 @@ import type { Session } from '../session/usePracticeSession';
 import { Confetti } from './Confetti';
 import { DoubleTapGuard } from './DoubleTapGuard';
 import { playHaptic } from './haptics';
+import { TellPartnerButton } from './TellPartnerButton';
 import { useAnnouncement } from './useAnnouncement';
 
 const GOOD_ACCURACY = 0.7;
@@ -87,7 +88,10 @@ export function SessionSummary({
   const footer = (
     <DoubleTapGuard>
       {actions ?? (
-        <Button label={t('practice.backToHub')} onPress={() => router.dismissTo('/practice')} />
+        <>
+          <Button label={t('practice.backToHub')} onPress={() => router.dismissTo('/practice')} />
+          <TellPartnerButton session={session} targetLang={languages.targetLang} />
+        </>
       )}
     </DoubleTapGuard>
   );
