@@ -24,7 +24,7 @@ from pairakeet.production_settings import ProductionSettings
 from pairakeet.settings import Settings
 from pairakeet.users.models import User
 
-# Longer than the slowest request, a coach question.
+# Lets a coach question finish. The app retries a model-written lesson, which can take longer.
 SHUTDOWN_TIMEOUT_SECONDS = 35
 
 SettingsT = TypeVar("SettingsT", bound=Settings)
