@@ -1,6 +1,6 @@
 import cases from '@test/domainCases.json';
 
-import { getSpellingDiff, isAnswerCorrect, isExactAnswer } from './answers';
+import { getExactSpellingDiff, getSpellingDiff, isAnswerCorrect, isExactAnswer } from './answers';
 
 test.each(cases.answers)(
   '$languageTag: "$answer" for "$target" is $expected',
@@ -88,5 +88,14 @@ test('the diff is against the spelling that the learner attempted', () => {
   expect(getSpellingDiff('kazok', { target: '家族', romanization: 'kazoku' })).toEqual([
     { text: 'kazok', type: 'equal' },
     { text: 'u', type: 'missing' },
+  ]);
+});
+
+test('the exact spelling diff marks omitted accents but not case', () => {
+  const segments = getExactSpellingDiff('a Bientot', 'à bientôt');
+
+  expect(segments.filter(({ type }) => type === 'missing').map(({ text }) => text)).toEqual([
+    'à',
+    'ô',
   ]);
 });

@@ -32,17 +32,28 @@ export function isExactAnswer(answer: string, target: string): boolean {
 /** Compares `answer` with whichever of the target, reading and romanization it is closest to. */
 export function getSpellingDiff(answer: string, phrase: Spellings): DiffSegment[] {
   return listSpellings(phrase)
-    .map((spelling) => diffGraphemes(answer.trim(), spelling))
+    .map((spelling) => diffGraphemes(answer.trim(), spelling, normalizeText))
     .reduce((closest, segments) =>
       countMatchedCharacters(segments) > countMatchedCharacters(closest) ? segments : closest,
     );
+}
+
+/** Compares an accepted `answer` with `target`, counting accents and punctuation but not case. */
+export function getExactSpellingDiff(answer: string, target: string): DiffSegment[] {
+  return diffGraphemes(answer.trim(), target, (text) => text.normalize('NFC').toLowerCase());
 }
 
 function listSpellings({ target, reading, romanization }: Spellings): string[] {
   return [target, ...(reading ? [reading] : []), ...(romanization ? [romanization] : [])];
 }
 
-function diffGraphemes(answer: string, spelling: string): DiffSegment[] {
+function diffGraphemes(
+  answer: string,
+  spelling: string,
+  getKey: (grapheme: string) => string,
+): DiffSegment[] {
+  const listGraphemes = (text: string): { text: string; key: string }[] =>
+    [...splitGraphemes(text)].map((grapheme) => ({ text: grapheme, key: getKey(grapheme) }));
   const changes = diffArrays(listGraphemes(answer), listGraphemes(spelling), {
     comparator: (left, right) => left.key === right.key,
   });
@@ -51,13 +62,6 @@ function diffGraphemes(answer: string, spelling: string): DiffSegment[] {
     if (added) return { text, type: 'missing' };
     return { text, type: removed ? 'extra' : 'equal' };
   });
-}
-
-function listGraphemes(text: string): { text: string; key: string }[] {
-  return [...splitGraphemes(text)].map((grapheme) => ({
-    text: grapheme,
-    key: normalizeText(grapheme),
-  }));
 }
 
 function countMatchedCharacters(segments: DiffSegment[]): number {

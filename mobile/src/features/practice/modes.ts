@@ -23,7 +23,10 @@ export const MODE_STYLES: Record<HubMode, { icon: IconName; tone: Tone }> = {
 
 /** Why a mode cannot be played. */
 export type Restriction =
-  { type: 'tooFewPhrases'; missingCount: number } | { type: 'noPuzzleWord' } | { type: 'premium' };
+  | { type: 'tooFewPhrases'; missingCount: number }
+  | { type: 'emptyLog' }
+  | { type: 'noPuzzleWord' }
+  | { type: 'premium' };
 
 /** Null if `mode` can be played. The log's size comes first: premium would not unlock the mode. */
 export function getRestriction(
@@ -34,9 +37,11 @@ export function getRestriction(
   if (mode === 'puzzle' && counts.puzzle === 0) {
     return { type: 'noPuzzleWord' };
   }
-  const minPhraseCount = mode === 'match' || mode === 'speed' ? MIN_CHOICE_PHRASE_COUNT : 1;
-  if (counts.total < minPhraseCount) {
-    return { type: 'tooFewPhrases', missingCount: minPhraseCount - counts.total };
+  if ((mode === 'match' || mode === 'speed') && counts.total < MIN_CHOICE_PHRASE_COUNT) {
+    return { type: 'tooFewPhrases', missingCount: MIN_CHOICE_PHRASE_COUNT - counts.total };
+  }
+  if (counts.total === 0) {
+    return { type: 'emptyLog' };
   }
   return limits.practiceModes.includes(mode) ? null : { type: 'premium' };
 }

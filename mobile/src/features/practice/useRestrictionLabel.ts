@@ -11,6 +11,8 @@ export function useRestrictionLabel(
 ): string | null {
   const { t } = useTranslation();
   switch (restriction?.type) {
+    case 'emptyLog':
+      return t('practice.restriction.saveFirstPhrase');
     case 'tooFewPhrases':
       return t('practice.restriction.savePhrases', { count: restriction.missingCount });
     case 'noPuzzleWord':

@@ -100,6 +100,7 @@ export function Deck({ journey, phrases }: DeckProps): ReactNode {
           phrase={phrase}
           languages={journey}
           isFlipped={isFlipped}
+          hasNextCard={cardIndex + 1 < phrases.length}
           onFlip={() => flipCard(phrase)}
         />
       ) : (

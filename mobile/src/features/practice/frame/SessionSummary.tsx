@@ -97,15 +97,13 @@ export function SessionSummary({
   );
   return (
     <Screen footer={footer}>
-      <View className={`items-center gap-1 pt-5 ${missedPhrases.length === 0 ? 'mt-auto' : ''}`}>
+      <View className="mt-auto items-center gap-1 pt-5">
         <Mascot pose={correctCount > 0 ? 'celebrating' : 'together'} width={210} />
         <Text role="heading" variant="title" isCentered>
           {shownTitle}
         </Text>
         <Text color="muted" isCentered>
-          {streak > 0 && answers.length > 0
-            ? t('practice.summary.streakNow', { count: streak })
-            : score}
+          {score}
         </Text>
       </View>
       <View className="flex-row gap-3 pt-1">

@@ -14,6 +14,7 @@ import { AddPhraseActions } from '../AddPhraseActions';
 import { GAME_MODES } from '../modes';
 import { GameTile } from './GameTile';
 import { useHubFigures } from './hubFigures';
+import { VoiceTile } from './VoiceTile';
 
 function Hub({ journey }: { journey: Journey }): ReactNode {
   const { t } = useTranslation();
@@ -40,6 +41,7 @@ function Hub({ journey }: { journey: Journey }): ReactNode {
                   targetLang={journey.targetLang}
                 />
               ))}
+              <VoiceTile journey={journey} />
             </View>
           </>
         )}

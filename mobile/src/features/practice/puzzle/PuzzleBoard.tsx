@@ -46,7 +46,7 @@ export function PuzzleBoard({
         role="img"
         aria-label={label}
         aria-hidden={!guess && !rowDraft}
-        className="max-h-[60px] min-h-9 flex-1 flex-row gap-1.5"
+        className="min-h-9 flex-1 flex-row gap-1.5"
       >
         {targetTiles.map((targetTile, index) => {
           const result = results[index];
@@ -72,7 +72,7 @@ export function PuzzleBoard({
 
   return (
     <View
-      className="w-full grow justify-center gap-1.5 self-center"
+      className="max-h-[390px] w-full grow gap-1.5 self-center"
       style={{
         maxWidth: targetTiles.length * MAX_TILE_WIDTH,
         direction: getLanguage(language).isRtl ? 'rtl' : 'ltr',

@@ -148,7 +148,7 @@ export function PuzzleGame({ journey, round }: GameProps): ReactNode {
       feedback={feedback}
       contentKey={wordIndex}
     >
-      <View className="-mb-3 grow gap-2">
+      <View className="-mb-3 grow gap-2.5">
         <Hint meaning={phrase.meaning} language={journey.baseLang} />
         <PuzzleBoard
           targetTiles={targetTiles}
@@ -156,7 +156,7 @@ export function PuzzleGame({ journey, round }: GameProps): ReactNode {
           guesses={guesses}
           draft={answer ? null : draft}
         />
-        {!answer && <PuzzleLegend />}
+        <PuzzleLegend />
       </View>
     </GameFrame>
   );

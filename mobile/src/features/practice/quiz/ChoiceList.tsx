@@ -40,8 +40,13 @@ function ChoiceCard({ choice, result, isLocked, onPress }: ChoiceCardProps): Rea
       appearance={result ? 'tint' : 'surface'}
       tone={resultStyle?.tone}
       radius={radii.input}
-      className="min-h-14 flex-row items-center gap-3 px-4 py-2"
+      className="min-h-[60px] flex-row items-center gap-3 px-4 py-2"
     >
+      {resultStyle ? (
+        <Icon name={resultStyle.icon} size={22} color={`${resultStyle.tone}-text`} />
+      ) : (
+        <View className="h-[22px] w-[22px] rounded-full border-2 border-edge" />
+      )}
       <View className="flex-1 items-start">
         <Text
           variant="cardTitle"
@@ -55,9 +60,6 @@ function ChoiceCard({ choice, result, isLocked, onPress }: ChoiceCardProps): Rea
             {romanization}
           </Text>
         )}
-      </View>
-      <View className="w-5">
-        {resultStyle && <Icon name={resultStyle.icon} size={20} color={resultColor ?? 'ink'} />}
       </View>
     </PressableCard>
   );

@@ -1,19 +1,19 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
+import { Card } from '@/components/Card';
 import { MascotPrompt } from '@/components/MascotPrompt';
 import { Text } from '@/components/Text';
-import { countCodePoints } from '@/domain/phrases';
 import { PlayButton } from '@/features/audio/PlayButton';
 import type { PhraseLanguages } from '@/features/phrases/PhraseContent';
 import { useFormat } from '@/i18n/useFormat';
 
 import { useAnnouncement } from '../frame/useAnnouncement';
-import type { Question } from './questions';
+import { isLongText, type Question } from './questions';
 
-/** A longer text is set smaller, to leave room for the answer. */
-const MAX_LARGE_TEXT_LENGTH = 24;
+/** On a shorter screen, the mascot would push the input under the keyboard. */
+const MIN_TYPING_HEIGHT_WITH_MASCOT = 700;
 
 interface QuestionPromptProps {
   question: Question;
@@ -32,18 +32,19 @@ export function QuestionPrompt({ question, languages }: QuestionPromptProps): Re
     language: formatLanguageName(languages.targetLang),
   });
   useAnnouncement(`${instruction}\n${text}`);
+  const { height } = useWindowDimensions();
+  const isCompact =
+    isLongText(text) || (type === 'typing' && height < MIN_TYPING_HEIGHT_WITH_MASCOT);
+  const Container = isCompact ? Card : MascotPrompt;
   return (
     <>
       <Text role="heading" variant="heading">
         {instruction}
       </Text>
-      <MascotPrompt>
+      <Container>
         <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
           <View className="max-w-full">
-            <Text
-              variant={countCodePoints(text) > MAX_LARGE_TEXT_LENGTH ? 'cardTitle' : 'heading'}
-              language={language}
-            >
+            <Text variant={isLongText(text) ? 'cardTitle' : 'heading'} language={language}>
               {text}
             </Text>
             {isTargetGiven && phrase.romanization && (
@@ -56,7 +57,7 @@ export function QuestionPrompt({ question, languages }: QuestionPromptProps): Re
             <PlayButton text={text} language={language} recordingId={phrase.recordingId} />
           )}
         </View>
-      </MascotPrompt>
+      </Container>
     </>
   );
 }

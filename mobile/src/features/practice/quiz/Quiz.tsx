@@ -1,15 +1,15 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { Text } from '@/components/Text';
 import { isAnswerCorrect } from '@/domain/answers';
 import { XP_PER_CORRECT_ANSWER } from '@/domain/xp';
 import type { PhraseLanguages } from '@/features/phrases/PhraseContent';
 import { useAccount } from '@/providers/accountContext';
 
 import { FeedbackPanel } from '../frame/FeedbackPanel';
+import { FooterCaption } from '../frame/FooterCaption';
 import { GameFrame } from '../frame/GameFrame';
 import { buildQuizAnswer } from '../session/sessionAnswers';
 import type { Session } from '../session/usePracticeSession';
@@ -95,12 +95,9 @@ export function Quiz({
     question.type === 'typing' ? (
       <Button label={t('practice.check')} isDisabled={!hasTypedText} onPress={submitTypedText} />
     ) : (
-      // As tall as Continue, so that a double tap on that button cannot reach a choice.
-      <View className="min-h-[52px] justify-center">
-        <Text variant="label" color="muted" isCentered>
-          {t('practice.question.count', { number: questionIndex + 1, total: questions.length })}
-        </Text>
-      </View>
+      <FooterCaption
+        text={t('practice.question.count', { number: questionIndex + 1, total: questions.length })}
+      />
     );
 
   return (
@@ -118,7 +115,7 @@ export function Quiz({
       {question.type === 'typing' ? (
         <TypedAnswerField
           language={languages.targetLang}
-          acceptsRomanization={Boolean(phrase.romanization)}
+          phrase={phrase}
           isLocked={answer !== undefined}
           onChangeText={setTypedText}
           onSubmit={submitTypedText}

@@ -2,7 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/Text';
-import { getSpellingDiff, isExactAnswer, type DiffSegment } from '@/domain/answers';
+import {
+  getExactSpellingDiff,
+  getSpellingDiff,
+  isExactAnswer,
+  type DiffSegment,
+} from '@/domain/answers';
 
 import type { GamePhrase } from '../session/sessionAnswers';
 
@@ -13,19 +18,25 @@ const SEGMENT_STYLES = {
 } as const;
 
 interface DiffLineProps {
+  label: string;
   segments: DiffSegment[];
   language: string;
 }
 
-function DiffLine({ segments, language }: DiffLineProps): ReactNode {
+function DiffLine({ label, segments, language }: DiffLineProps): ReactNode {
   return (
-    <Text variant="cardTitle" language={language}>
-      {segments.map(({ text, type }, index) => (
-        <Text key={index} variant="cardTitle" language={language} {...SEGMENT_STYLES[type]}>
-          {text}
-        </Text>
-      ))}
-    </Text>
+    <>
+      <Text variant="caption" color="muted">
+        {label}
+      </Text>
+      <Text variant="cardTitle" language={language}>
+        {segments.map(({ text, type }, index) => (
+          <Text key={index} variant="cardTitle" language={language} {...SEGMENT_STYLES[type]}>
+            {text}
+          </Text>
+        ))}
+      </Text>
+    </>
   );
 }
 
@@ -36,7 +47,7 @@ interface SpellingFeedbackProps {
   language: string;
 }
 
-/** The exact spelling after a typed answer and, after a wrong one, where the two differ. */
+/** The phrase's target after a typed answer, marking where the answer differs. */
 export function SpellingFeedback({
   answer,
   isCorrect,
@@ -44,19 +55,40 @@ export function SpellingFeedback({
   language,
 }: SpellingFeedbackProps): ReactNode {
   const { t } = useTranslation();
-  const hasDiff = !isCorrect && answer.trim() !== '';
-  const segments = hasDiff ? getSpellingDiff(answer, phrase) : [];
+  const { target } = phrase;
+  const plainTarget = (
+    <Text variant="cardTitle" language={language}>
+      {target}
+    </Text>
+  );
+  if (answer.trim() === '' || isExactAnswer(answer, target)) {
+    return plainTarget;
+  }
+  if (isCorrect) {
+    return (
+      <DiffLine
+        label={t('practice.typing.exactSpelling')}
+        segments={getExactSpellingDiff(answer, target).filter(({ type }) => type !== 'extra')}
+        language={language}
+      />
+    );
+  }
+  const segments = getSpellingDiff(answer, phrase);
+  const expectedSegments = segments.filter(({ type }) => type !== 'extra');
+  const isComparedWithTarget = expectedSegments.map(({ text }) => text).join('') === target;
   return (
     <>
-      {isCorrect && !isExactAnswer(answer, phrase.target) && (
-        <Text variant="caption" color="primary-text">
-          {t('practice.typing.exactSpelling')}
-        </Text>
-      )}
-      {hasDiff && <DiffLine segments={segments} language={language} />}
-      <Text variant="cardTitle" language={language}>
-        {phrase.target}
-      </Text>
+      <DiffLine
+        label={t('practice.typing.answer')}
+        segments={segments.filter(({ type }) => type !== 'missing')}
+        language={language}
+      />
+      <DiffLine
+        label={t('practice.typing.expected')}
+        segments={expectedSegments}
+        language={language}
+      />
+      {!isComparedWithTarget && plainTarget}
     </>
   );
 }

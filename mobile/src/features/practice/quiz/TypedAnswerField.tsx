@@ -4,9 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Input } from '@/components/Input';
 import { TextButton } from '@/components/TextButton';
 
+import type { GamePhrase } from '../session/sessionAnswers';
+import { isLongText } from './questions';
+
 interface TypedAnswerFieldProps {
   language: string;
-  acceptsRomanization: boolean;
+  phrase: GamePhrase;
   isLocked: boolean;
   onChangeText: (text: string) => void;
   onSubmit: () => void;
@@ -16,24 +19,25 @@ interface TypedAnswerFieldProps {
 /** The input is uncontrolled, because setting its value would interrupt an IME's composition. */
 export function TypedAnswerField({
   language,
-  acceptsRomanization,
+  phrase,
   isLocked,
   onChangeText,
   onSubmit,
   onSkip,
 }: TypedAnswerFieldProps): ReactNode {
   const { t } = useTranslation();
+  const isLong = isLongText(phrase.target);
   return (
     <>
       <Input
         label={t('practice.typing.answer')}
         placeholder={t(
-          acceptsRomanization ? 'practice.typing.romanizationHint' : 'practice.typing.answer',
+          phrase.romanization ? 'practice.typing.romanizationHint' : 'practice.typing.answer',
         )}
         language={language}
-        variant="cardTitle"
+        variant={isLong ? 'body' : 'cardTitle'}
         editable={!isLocked}
-        multiline
+        multiline={isLong}
         autoFocus
         autoCapitalize="none"
         autoComplete="off"
@@ -43,7 +47,7 @@ export function TypedAnswerField({
         submitBehavior="submit"
         onChangeText={onChangeText}
         onSubmitEditing={onSubmit}
-        style={{ minHeight: 88 }}
+        style={{ minHeight: isLong ? 104 : 68 }}
       />
       {!isLocked && <TextButton label={t('practice.typing.skip')} onPress={onSkip} />}
     </>

@@ -4,8 +4,7 @@ import type { GamePhrase } from '../session/sessionAnswers';
 
 export const MIN_CHOICE_PHRASE_COUNT = 4;
 const DISTRACTOR_COUNT = MIN_CHOICE_PHRASE_COUNT - 1;
-/** A longer target is typed only if no other question type is possible. */
-const MAX_TYPED_LENGTH = 40;
+const MAX_SHORT_TEXT_LENGTH = 32;
 
 export type ChoiceType = 'pickMeaning' | 'pickTarget';
 export type QuestionType = ChoiceType | 'typing';
@@ -18,6 +17,10 @@ export interface ChoiceQuestion {
   choices: GamePhrase[];
 }
 export type Question = ChoiceQuestion | { type: 'typing'; phrase: GamePhrase };
+
+export function isLongText(text: string): boolean {
+  return countCodePoints(text) > MAX_SHORT_TEXT_LENGTH;
+}
 
 export function shuffleItems<Item>(items: Item[]): Item[] {
   return items
@@ -39,7 +42,10 @@ export function buildChoiceQuestion(
   return { type, phrase, choices: shuffleItems([phrase, ...distractors]) };
 }
 
-/** One question per phrase, cycling through `types`. A phrase without a distractor is typed. */
+/**
+ * One question per phrase, cycling through `types`. A long phrase is typed only if no other type
+ * is possible; one without a distractor always is.
+ */
 export function buildQuestions(
   phrases: GamePhrase[],
   types: QuestionType[],
@@ -47,7 +53,7 @@ export function buildQuestions(
 ): Question[] {
   const choiceTypes = types.filter((type) => type !== 'typing');
   return phrases.map((phrase, index) => {
-    const phraseTypes = countCodePoints(phrase.target) > MAX_TYPED_LENGTH ? choiceTypes : types;
+    const phraseTypes = isLongText(phrase.target) ? choiceTypes : types;
     const type = phraseTypes[index % phraseTypes.length] ?? 'typing';
     const choiceQuestion = type === 'typing' ? null : buildChoiceQuestion(type, phrase, candidates);
     return choiceQuestion ?? { type: 'typing', phrase };

@@ -1,22 +1,18 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
-import { Text } from '@/components/Text';
-import { countCodePoints } from '@/domain/phrases';
 import type { PhraseLanguages } from '@/features/phrases/PhraseContent';
 import { useAccount } from '@/providers/accountContext';
 
 import { playHaptic } from '../frame/haptics';
+import { LargePhrase } from '../frame/LargePhrase';
 import { useAnnouncement } from '../frame/useAnnouncement';
 import { QuestionChoices } from '../quiz/QuestionChoices';
 import type { ChoiceQuestion } from '../quiz/questions';
 import { buildQuizAnswer } from '../session/sessionAnswers';
 import type { Session } from '../session/usePracticeSession';
 import { RESULT_DURATION_MS } from './speedRules';
-
-const MAX_LARGE_TEXT_LENGTH = 24;
 
 interface SpeedQuestionsProps {
   session: Session;
@@ -58,22 +54,8 @@ export function SpeedQuestions({ session, questions, languages }: SpeedQuestions
 
   return (
     <>
-      <Card appearance="tint" tone="streak" className="grow justify-center p-3">
-        <View>
-          <Text
-            role="heading"
-            variant={countCodePoints(phrase.target) > MAX_LARGE_TEXT_LENGTH ? 'cardTitle' : 'title'}
-            language={languages.targetLang}
-            isCentered
-          >
-            {phrase.target}
-          </Text>
-          {phrase.romanization && (
-            <Text variant="button" color="streak-text" language="en" isCentered>
-              {phrase.romanization}
-            </Text>
-          )}
-        </View>
+      <Card appearance="outline" tone="streak" className="grow justify-center p-3">
+        <LargePhrase phrase={phrase} language={languages.targetLang} />
       </Card>
       <QuestionChoices
         question={question}

@@ -11,6 +11,7 @@ import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import type { Journey } from '@/domain/journeys';
 
+import { FooterCaption } from '../frame/FooterCaption';
 import { GameFrame } from '../frame/GameFrame';
 import { SessionSummary } from '../frame/SessionSummary';
 import { useAnnouncement } from '../frame/useAnnouncement';
@@ -75,13 +76,15 @@ export function SpeedRound({ journey, questions, previousBest }: SpeedRoundProps
       isLeaveGuarded={session.answers.length > 0}
       onLeavePrompt={() => setIsPaused(true)}
       footer={
-        isPaused && (
+        isPaused ? (
           <Button
             label={t('practice.speed.resume')}
             tone="streak"
             icon="play"
             onPress={() => setIsPaused(false)}
           />
+        ) : (
+          <FooterCaption text={t('practice.speed.score', { count: correctCount })} />
         )
       }
     >
