@@ -13,6 +13,7 @@ import {
 test('Home leads to the streak calendar, the goal and Progress', async ({ page }) => {
   await signIn(page, await createAccount({ hasDemoHistory: true }));
   await expect(getText(page, '8 phrases due')).toBeVisible();
+  await expect(getText(page, 'Saying I love you')).toBeVisible();
   await checkScreen(page, 'home');
 
   await press(page, '12-day streak');
@@ -28,6 +29,7 @@ test('Home leads to the streak calendar, the goal and Progress', async ({ page }
 
   await press(page, /Open Progress$/);
   await expect(page.getByRole('group', { name: 'Streak: 12' })).toBeVisible();
+  await expect(getText(page, /in the next 7 days$/)).toBeVisible();
   await checkScreen(page, 'progress');
   await page.getByRole('radio', { name: 'Month' }).click();
   await expect(page.getByRole('img', { name: /XP$/ })).toHaveCount(30);

@@ -59,7 +59,7 @@ function StatButtons({ journey, stats }: { journey: Journey; stats: JourneyStats
     <>
       <StatButton
         icon="fire"
-        iconColor={isPractised ? 'streak-edge' : 'muted'}
+        iconColor={stats.streak > 0 ? 'streak-edge' : 'muted'}
         textColor={isPractised ? 'streak-text' : 'ink'}
         text={formatNumber(stats.streak)}
         label={t('home.streak.days', { count: stats.streak })}

@@ -25,7 +25,7 @@ export function ForecastCard({ journeyId, today }: ForecastCardProps): ReactNode
           {t('progress.forecast')}
         </Text>
         <Text variant="small" color="muted">
-          {t('progress.forecastTotal', { count: totalCount })}
+          {forecast.data && t('progress.forecastTotal', { count: totalCount })}
         </Text>
       </View>
       <QueryContent query={forecast} skeletonHeights={[112]}>

@@ -45,7 +45,7 @@ function JourneyProgress({ journey }: { journey: Journey }): ReactNode {
     <Screen
       header={
         <ScreenHeader title={t('progress.title')}>
-          <View className="max-w-[36%]">
+          <View className="max-w-[40%]">
             <Chip label={journey.name} hasMenu onPress={() => setIsSwitcherOpen(true)} />
           </View>
         </ScreenHeader>

@@ -29,7 +29,7 @@ export function XpCard({ journeyId, today }: { journeyId: string; today: string 
             {t('progress.xpPerDay')}
           </Text>
           <Text variant="small" color="muted">
-            {t('progress.xpTotal', { xp: totalXp })}
+            {month.data && t('progress.xpTotal', { xp: totalXp })}
           </Text>
         </View>
         <View role="radiogroup" aria-label={t('progress.xpPerDay')} className="flex-row gap-1.5">
