@@ -7,7 +7,10 @@ const mockEnvelopes = [];
 
 // The real SDK, with a transport that records what it would send.
 jest.mock('@sentry/react-native', () => {
+  // Importing the SDK starts an interval, which would keep Jest from exiting.
+  jest.useFakeTimers();
   const sdk = jest.requireActual('@sentry/react-native');
+  jest.useRealTimers();
   const transport = () => ({
     send: async (envelope) => mockEnvelopes.push(envelope) && {},
     flush: async () => true,

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
+import { i18n } from '@/i18n';
 import { openLocalStore } from '@/storage/openLocalStore';
 import { getPhraseCounts } from '@/storage/phraseQueries';
 import { useAccountStore } from '@/stores/accountStore';
@@ -163,6 +164,17 @@ describe('reminders', () => {
     await advanceTime(MINUTE_MS);
 
     expect(device.reminders[0].instant).toEqual(new Date('2040-05-10T10:00Z'));
+  });
+
+  test('they follow the interface language', async () => {
+    const titleKey = 'settings.reminders.notificationTitle';
+    i18n.addResource('de', 'translation', titleKey, 'Zeit zum Üben');
+    const { device } = await renderSettings();
+
+    await press(/^App language/);
+    await press('Deutsch', 'radio');
+
+    expect(device.reminders[0].title).toBe(i18n.getResource('de', 'translation', titleKey));
   });
 
   test('a refused token cancels them', async () => {

@@ -1,4 +1,4 @@
-import { useCalendars, Weekday } from 'expo-localization';
+import { getCalendars } from 'expo-localization';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,6 +12,11 @@ import { getMonthStart, listCalendarWeeks } from './calendarMonth';
 import { usePracticeDays } from './queries';
 
 const MAX_DAYS_PER_MONTH = 31;
+
+/** The device counts weekdays from 1 for Sunday. Where it names none, weeks start on Monday. */
+function getFirstWeekday(): number {
+  return (getCalendars()[0].firstWeekday ?? 2) - 1;
+}
 
 interface DayCellProps {
   date: string;
@@ -52,10 +57,9 @@ interface PracticeCalendarProps {
 export function PracticeCalendar({ journeyId, today }: PracticeCalendarProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
-  const firstWeekday = useCalendars()[0].firstWeekday ?? Weekday.MONDAY;
   const [monthOffset, setMonthOffset] = useState(0);
   const monthStart = getMonthStart(today, monthOffset);
-  const weeks = listCalendarWeeks(monthStart, firstWeekday - Weekday.SUNDAY);
+  const weeks = listCalendarWeeks(monthStart, getFirstWeekday());
   const days = usePracticeDays(journeyId, monthStart, MAX_DAYS_PER_MONTH).data ?? [];
   const practisedDates = new Set(days.filter((day) => day.isPractised).map((day) => day.date));
   return (
