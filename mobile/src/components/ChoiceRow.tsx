@@ -44,6 +44,9 @@ export function ChoiceRow({
         )}
       </View>
       {isSelected && <Icon name="circle-check" size={20} color="primary-text" />}
+      {!isSelected && role === 'checkbox' && (
+        <View className="h-5 w-5 rounded-full border-2 border-muted" />
+      )}
     </PressableCard>
   );
 }

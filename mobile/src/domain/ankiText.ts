@@ -16,6 +16,8 @@ const HEADER_LINES =
 const DELIMITERS_BY_NAME = new Map(
   Object.entries({ tab: '\t', comma: ',', semicolon: ';', pipe: '|', colon: ':', space: ' ' }),
 );
+// Parsing is quadratic in nesting depth. A longer field is left as is, and reported as too long.
+const MAX_MARKUP_LENGTH = 20_000;
 const LINE_BREAK_TAGS = ['br', 'div', 'p', 'li', 'tr'];
 // "rt" and "rp" hold furigana, which would otherwise run into the word.
 const HIDDEN_TAGS = ['script', 'style', 'rt', 'rp'];
@@ -49,6 +51,7 @@ export function readAnkiHeader(text: string): AnkiHeader | null {
 
 /** The visible text of an Anki field: no markup, sound references or cloze markers. */
 export function getAnkiFieldText(field: string, isHtml: boolean): string {
+  if (field.length > MAX_MARKUP_LENGTH) return field;
   return (isHtml ? convertHtmlToText(field) : field)
     .replace(/\[sound:[^[\]]*\]/g, '')
     .replace(/\{\{c\d+::([^{}]*)\}\}/g, (_, content: string) => content.split('::')[0] ?? '');

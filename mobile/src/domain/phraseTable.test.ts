@@ -139,3 +139,8 @@ test('assigning a field that another column has swaps the two', () => {
 test('an Anki export that a spreadsheet saved with another delimiter is read', () => {
   expect(parsePairs('#separator:tab;\n#html:true;\n<b>hola</b>;hi\n')).toEqual([['hola', 'hi']]);
 });
+
+test('an Anki field with a huge amount of markup is reported as too long', () => {
+  const { errors } = parsePhraseTable(`#html:true\n${'<b>'.repeat(100_000)}hola\thi`);
+  expect(errors).toMatchObject([{ code: 'tooLong' }]);
+});

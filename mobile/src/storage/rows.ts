@@ -114,11 +114,13 @@ export async function upsertRows<Table extends SyncedTable>(
     ...columns.map((column) => row[column]),
     ...Object.values(derivedColumns).map((getValue) => getValue(row)),
   ]);
+  // Materialized as JSONB, each row is parsed once rather than once per column.
   // "WHERE true" keeps SQLite from parsing ON CONFLICT as a join condition.
   await transaction.modify(
     table,
-    `INSERT INTO ${table} (${names.join(', ')})
-     SELECT ${names.map((_, index) => `value ->> ${index}`).join(', ')} FROM json_each(?) WHERE true
+    `WITH input AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))
+     INSERT INTO ${table} (${names.join(', ')})
+     SELECT ${names.map((_, index) => `value ->> ${index}`).join(', ')} FROM input WHERE true
      ON CONFLICT (id) DO UPDATE SET ${names.map((name) => `${name} = excluded.${name}`).join(', ')}`,
     [JSON.stringify(values)],
   );
