@@ -11,13 +11,13 @@ import { useTheme } from '@/theme/useTheme';
 const SPEAKER_STYLES = {
   other: {
     pose: 'partnerSpeaking',
-    rowClassName: 'flex-row pe-4',
+    rowClassName: 'flex-row',
     bubbleClassName: 'rounded-es-md bg-partner-tint',
     color: 'partner-text',
   },
   learner: {
     pose: 'speaking',
-    rowClassName: 'flex-row-reverse ps-4',
+    rowClassName: 'flex-row-reverse',
     bubbleClassName: 'rounded-ee-md bg-primary-tint',
     color: 'primary-text',
   },
@@ -40,40 +40,40 @@ export function DialogueBubble({
 }: DialogueBubbleProps): ReactNode {
   const { isRtl } = useTheme();
   const { pose, rowClassName, bubbleClassName, color } = SPEAKER_STYLES[speaker];
+  const source = { text: line.target, language: languages.targetLang };
   const isOnRight = (speaker === 'learner') !== isRtl;
   return (
     <View className={`items-end gap-1 ${rowClassName}`}>
       <View style={{ transform: [{ scaleX: isOnRight ? -1 : 1 }] }}>
-        <Mascot pose={pose} width={56} />
+        <Mascot pose={pose} width={46} />
       </View>
-      <View
-        className={`shrink flex-row items-center gap-3 rounded-card px-3.5 py-3 ${bubbleClassName}`}
-      >
+      <View className={`shrink items-start rounded-card px-3.5 py-3 ${bubbleClassName}`}>
         {prompt ? (
-          <View className="shrink items-start">
+          <>
             <Text variant="caption" color={color} className="uppercase">
               {prompt}
             </Text>
             <Text variant="cardTitle" language={languages.baseLang}>
               {line.meaning}
             </Text>
-          </View>
+          </>
         ) : (
           <>
-            <View className="shrink items-start">
-              <Text variant="cardTitle" language={languages.targetLang}>
-                {line.target}
+            <Text variant="cardTitle" language={languages.targetLang}>
+              {line.target}
+            </Text>
+            {line.romanization && (
+              <Text variant="label" color={color} language="en">
+                {line.romanization}
               </Text>
-              {line.romanization && (
-                <Text variant="label" color={color} language="en">
-                  {line.romanization}
-                </Text>
-              )}
-              <Text variant="small" language={languages.baseLang}>
+            )}
+            <View className="flex-row items-center gap-1.5 self-stretch pt-1">
+              <Text variant="small" language={languages.baseLang} className="me-auto shrink pe-1">
                 {line.meaning}
               </Text>
+              <PlayButton {...source} />
+              <PlayButton {...source} isSlow />
             </View>
-            <PlayButton text={line.target} language={languages.targetLang} />
           </>
         )}
       </View>

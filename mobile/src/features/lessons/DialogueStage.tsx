@@ -14,12 +14,12 @@ import { ChoiceList } from '@/features/practice/quiz/ChoiceList';
 
 import { DialogueBubble } from './DialogueBubble';
 import { buildExchanges, getLessonLanguages, type Exchange } from './lessonContent';
-import { StageBar } from './StageBar';
 import { useAutoPlay } from './useAutoPlay';
 
 interface StepProps {
   exchanges: Exchange[];
   languages: PhraseLanguages;
+  stageBar: ReactNode;
   onContinue: () => void;
 }
 
@@ -27,6 +27,7 @@ function ReplyStep({
   exchange,
   exchanges,
   languages,
+  stageBar,
   onContinue,
 }: StepProps & { exchange: Exchange }): ReactNode {
   const { t } = useTranslation();
@@ -65,7 +66,7 @@ function ReplyStep({
       feedback={feedback}
       contentKey={exchangeIndex}
     >
-      <StageBar currentStage="dialogue" />
+      {stageBar}
       <Text role="heading" variant="heading">
         {t('lessons.dialogue.instruction')}
       </Text>
@@ -92,7 +93,7 @@ function ReplyStep({
   );
 }
 
-function TranscriptStep({ exchanges, languages, onContinue }: StepProps): ReactNode {
+function TranscriptStep({ exchanges, languages, stageBar, onContinue }: StepProps): ReactNode {
   const { t } = useTranslation();
   const title = t('lessons.dialogue.transcript');
   useAnnouncement(title);
@@ -103,7 +104,7 @@ function TranscriptStep({ exchanges, languages, onContinue }: StepProps): ReactN
   );
   return (
     <GameFrame progress={1} isLeaveGuarded={false} footer={footer}>
-      <StageBar currentStage="dialogue" />
+      {stageBar}
       <Text role="heading" variant="heading">
         {title}
       </Text>
@@ -119,23 +120,23 @@ function TranscriptStep({ exchanges, languages, onContinue }: StepProps): ReactN
 
 interface DialogueStageProps {
   lesson: Lesson;
+  stageBar: ReactNode;
   onFinish: () => void;
 }
 
 /** The learner picks each reply, then reads the whole dialogue. */
-export function DialogueStage({ lesson, onFinish }: DialogueStageProps): ReactNode {
+export function DialogueStage({ lesson, stageBar, onFinish }: DialogueStageProps): ReactNode {
   const [exchanges] = useState(() => buildExchanges(lesson));
   const [exchangeIndex, setExchangeIndex] = useState(0);
   const exchange = exchanges[exchangeIndex];
-  const languages = getLessonLanguages(lesson);
+  const stepProps = { exchanges, languages: getLessonLanguages(lesson), stageBar };
   if (!exchange) {
-    return <TranscriptStep exchanges={exchanges} languages={languages} onContinue={onFinish} />;
+    return <TranscriptStep {...stepProps} onContinue={onFinish} />;
   }
   return (
     <ReplyStep
       exchange={exchange}
-      exchanges={exchanges}
-      languages={languages}
+      {...stepProps}
       onContinue={() => setExchangeIndex(exchangeIndex + 1)}
     />
   );

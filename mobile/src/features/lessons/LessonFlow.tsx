@@ -13,7 +13,7 @@ import { saveLessonProgress } from '@/storage/lessonProgress';
 import { DialogueStage } from './DialogueStage';
 import { getLessonLanguages } from './lessonContent';
 import { LessonOverview } from './LessonOverview';
-import { getStage, getStepCount } from './lessonSteps';
+import { getFirstStepIndex, getStage, getStepCount } from './lessonSteps';
 import { PhraseStep } from './PhraseStep';
 import { SaveAllAction } from './SaveAllAction';
 import { StageBar } from './StageBar';
@@ -45,6 +45,13 @@ export function LessonFlow({ journey, lesson }: LessonFlowProps): ReactNode {
     saveProgress(stepIndex + 1);
     setStepIndex(stepIndex + 1);
   };
+  const currentStage = getStage(stepIndex, phraseCount);
+  const stageBar = (
+    <StageBar
+      currentStage={currentStage}
+      onSelect={(stage) => setStepIndex(getFirstStepIndex(stage, phraseCount))}
+    />
+  );
   const phrase = lesson.phrases[stepIndex];
   if (phrase) {
     return (
@@ -53,13 +60,14 @@ export function LessonFlow({ journey, lesson }: LessonFlowProps): ReactNode {
         phrase={phrase}
         phraseIndex={stepIndex}
         phraseCount={phraseCount}
+        stageBar={stageBar}
         onPrevious={() => setStepIndex(stepIndex - 1)}
         onNext={finishStep}
       />
     );
   }
-  if (getStage(stepIndex, phraseCount) === 'dialogue') {
-    return <DialogueStage lesson={lesson} onFinish={finishStep} />;
+  if (currentStage === 'dialogue') {
+    return <DialogueStage lesson={lesson} stageBar={stageBar} onFinish={finishStep} />;
   }
   // The check is a round of Meaning Match, so it earns XP and keeps the streak.
   return (
@@ -70,7 +78,7 @@ export function LessonFlow({ journey, lesson }: LessonFlowProps): ReactNode {
       languages={getLessonLanguages(lesson)}
       leaveMessage={t('lessons.check.leaveMessage')}
       onFinish={() => saveProgress(stepIndex + 1)}
-      questionHeader={<StageBar currentStage="check" />}
+      questionHeader={stageBar}
       summaryTitle={t('lessons.check.completed')}
       summaryActions={
         <>

@@ -11,7 +11,6 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Text } from '@/components/Text';
-import { TextButton } from '@/components/TextButton';
 import type { Journey } from '@/domain/journeys';
 import { PlayButton } from '@/features/audio/PlayButton';
 import { PhraseRow } from '@/features/phrases/PhraseRow';
@@ -19,7 +18,7 @@ import { radii } from '@/theme/tokens';
 
 import { DeleteLessonButton } from './DeleteLessonButton';
 import { getLessonLanguages } from './lessonContent';
-import { estimateMinutes, getLessonStatus, getStage } from './lessonSteps';
+import { estimateMinutes, getFirstStepIndex, getLessonStatus, getStage } from './lessonSteps';
 import { useLessonProgress } from './queries';
 import { SaveAllAction } from './SaveAllAction';
 import { StageBar } from './StageBar';
@@ -43,9 +42,6 @@ export function LessonOverview({ journey, lesson, onStart }: LessonOverviewProps
 
   const header = (
     <ScreenHeader title={t('lessons.lesson')}>
-      {status === 'inProgress' && (
-        <TextButton label={t('lessons.overview.restart')} onPress={() => onStart(0)} />
-      )}
       {!lesson.situationId && <DeleteLessonButton journeyId={journey.id} lessonId={lesson.id} />}
     </ScreenHeader>
   );
@@ -67,7 +63,10 @@ export function LessonOverview({ journey, lesson, onStart }: LessonOverviewProps
           </View>
         </View>
       </Card>
-      <StageBar currentStage={status === 'completed' ? null : getStage(resumeIndex, phraseCount)} />
+      <StageBar
+        currentStage={status === 'completed' ? null : getStage(resumeIndex, phraseCount)}
+        onSelect={(stage) => onStart(getFirstStepIndex(stage, phraseCount))}
+      />
       <Notice
         tone="streak"
         icon="lightbulb"

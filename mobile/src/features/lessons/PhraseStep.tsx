@@ -16,7 +16,6 @@ import { GameFrame } from '@/features/practice/frame/GameFrame';
 import { useAnnouncement } from '@/features/practice/frame/useAnnouncement';
 
 import { GenderVariants } from './GenderVariants';
-import { StageBar } from './StageBar';
 import { useAutoPlay } from './useAutoPlay';
 
 interface PhraseStepProps {
@@ -24,6 +23,7 @@ interface PhraseStepProps {
   phrase: LessonPhrase;
   phraseIndex: number;
   phraseCount: number;
+  stageBar: ReactNode;
   onPrevious: () => void;
   onNext: () => void;
 }
@@ -33,6 +33,7 @@ export function PhraseStep({
   phrase,
   phraseIndex,
   phraseCount,
+  stageBar,
   onPrevious,
   onNext,
 }: PhraseStepProps): ReactNode {
@@ -66,7 +67,7 @@ export function PhraseStep({
       footer={footer}
       contentKey={phrase.id}
     >
-      <StageBar currentStage="phrases" />
+      {stageBar}
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
         <Text role="heading" variant="heading">
           {t('lessons.phrase.instruction')}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
@@ -19,8 +19,13 @@ const STATE_STYLES = {
   upcoming: { className: '', color: 'muted' },
 } as const;
 
-/** A lesson's three stages. `currentStage` is null once all are done. */
-export function StageBar({ currentStage }: { currentStage: LessonStage | null }): ReactNode {
+interface StageBarProps {
+  /** Null once all stages are done. */
+  currentStage: LessonStage | null;
+  onSelect: (stage: LessonStage) => void;
+}
+
+export function StageBar({ currentStage, onSelect }: StageBarProps): ReactNode {
   const { t } = useTranslation();
   const currentIndex = currentStage ? LESSON_STAGES.indexOf(currentStage) : LESSON_STAGES.length;
 
@@ -30,28 +35,32 @@ export function StageBar({ currentStage }: { currentStage: LessonStage | null })
   }
 
   return (
-    <View className="flex-row rounded-card border-2 border-line bg-surface p-1">
+    <View className="flex-row rounded-banner border-2 border-line bg-surface">
       {LESSON_STAGES.map((stage, index) => {
         const state = getState(index);
         const { className, color } = STATE_STYLES[state];
         const name = t(`lessons.stages.${stage}`);
         return (
-          <View
+          <Pressable
             key={stage}
-            accessible
-            role="group"
+            role="button"
             aria-label={t(`lessons.stageStates.${state}`, { stage: name })}
-            className={`min-h-8 shrink grow flex-row items-center justify-center gap-1.5 rounded-tile px-1.5 ${className}`}
+            onPress={() => onSelect(stage)}
+            className="shrink grow p-1 active:opacity-60"
           >
-            <Icon
-              name={state === 'done' ? 'circle-check' : STAGE_ICONS[stage]}
-              size={13}
-              color={color}
-            />
-            <Text variant="label" color={color} maxFontSizeMultiplier={1.3} className="shrink">
-              {name}
-            </Text>
-          </View>
+            <View
+              className={`min-h-9 grow flex-row items-center justify-center gap-1.5 rounded-input px-1 ${className}`}
+            >
+              <Icon
+                name={state === 'done' ? 'circle-check' : STAGE_ICONS[stage]}
+                size={13}
+                color={color}
+              />
+              <Text variant="label" color={color} maxFontSizeMultiplier={1.3} className="shrink">
+                {name}
+              </Text>
+            </View>
+          </Pressable>
         );
       })}
     </View>

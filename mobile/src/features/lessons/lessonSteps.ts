@@ -16,6 +16,10 @@ export function getStepCount(phraseCount: number): number {
   return phraseCount + 2;
 }
 
+export function getFirstStepIndex(stage: LessonStage, phraseCount: number): number {
+  return { phrases: 0, dialogue: phraseCount, check: phraseCount + 1 }[stage];
+}
+
 export function getStage(stepIndex: number, phraseCount: number): LessonStage {
   if (stepIndex < phraseCount) return 'phrases';
   return stepIndex === phraseCount ? 'dialogue' : 'check';
