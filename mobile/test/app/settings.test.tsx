@@ -1,3 +1,4 @@
+import { getCalendars } from 'expo-localization';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { i18n } from '@/i18n';
@@ -8,11 +9,8 @@ import { HttpRefusal } from '@test/fakeServer';
 import { advanceTime, getStore, press, renderApp, typeText } from '@test/renderApp';
 import { addPhrase, playSession } from '@test/testStore';
 
-let mockTimeZone;
-jest.mock('@/services/timeZone', () => ({ getDeviceTimeZone: () => mockTimeZone }));
-
 beforeEach(() => {
-  mockTimeZone = 'UTC';
+  getCalendars.mockReturnValue([{ timeZone: 'UTC' }]);
 });
 
 const MINUTE_MS = 60_000;
@@ -90,6 +88,12 @@ describe('reminders', () => {
     await advanceTime(100);
   }
 
+  async function pickTime(hour, minute) {
+    await press(/^Time, /);
+    fireEvent(screen.getByLabelText('Time'), 'change', new Date(2040, 4, 10, hour, minute));
+    await advanceTime(100);
+  }
+
   test('permission is not asked while reminders are off', async () => {
     const { device } = await renderSettings(REMINDERS_OFF);
 
@@ -129,11 +133,25 @@ describe('reminders', () => {
   test('a picked time moves them', async () => {
     const { device } = await renderSettings({ url: '/settings/reminders' });
 
-    await press(/^Time, /);
-    fireEvent(screen.getByLabelText('Time'), 'change', new Date(2040, 4, 10, 21, 45));
-    await advanceTime(100);
+    await pickTime(21, 45);
 
     expect(device.reminders[0].time).toBe('21:45');
+  });
+
+  test('a time picked during a slow upload is the one that the server keeps', async () => {
+    const { server } = await renderSettings(REMINDERS_OFF);
+    const updateProfile = server.handlers['PATCH /me'];
+    server.handlers['PATCH /me'] = async (request) => {
+      server.handlers['PATCH /me'] = updateProfile;
+      await new Promise((resolve) => setTimeout(resolve, 5000));
+      return updateProfile(request);
+    };
+
+    await toggleReminders(true);
+    await pickTime(21, 45);
+    await advanceTime(5000);
+
+    expect(server.user.reminderTime).toBe('21:45');
   });
 
   test('a change made offline applies at once and reaches the server later', async () => {
@@ -160,7 +178,7 @@ describe('reminders', () => {
   test('they follow the phone into another time zone', async () => {
     const { device } = await renderSettings();
 
-    mockTimeZone = 'Asia/Tokyo';
+    getCalendars.mockReturnValue([{ timeZone: 'Asia/Tokyo' }]);
     await advanceTime(MINUTE_MS);
 
     expect(device.reminders[0].instant).toEqual(new Date('2040-05-10T10:00Z'));

@@ -18,6 +18,8 @@ export function useUpdateProfile(meta?: {
   const { apiClient, store, queryClient } = useAccount();
   return useMutation({
     meta,
+    // Updates run one at a time, so that the last one is the one that stays.
+    scope: { id: PROFILE_KEY },
     mutationFn: async (body: ProfileChanges) => {
       const { data } = await updateProfile({ client: apiClient, body });
       await queryClient.cancelQueries({ queryKey: [PROFILE_KEY] });

@@ -6,7 +6,8 @@ import { PROFILE_KEY } from '@/features/account/accountState';
 import { useUpdateProfile } from '@/features/account/useProfile';
 import { useAccount } from '@/providers/accountContext';
 import { useDocument } from '@/providers/queries';
-import { deleteDocument, setDocument } from '@/storage/documents';
+import { setDocument, updateDocument } from '@/storage/documents';
+import type { LocalStore } from '@/storage/localStore';
 import { useIsOnline } from '@/stores/networkStore';
 
 // The time belongs to the profile. A change waits here for a connection, and applies meanwhile.
@@ -29,6 +30,13 @@ export function useSaveReminderTime(): (reminderTime: string | null) => void {
   }).mutate;
 }
 
+/** Keeps a change that was made while `sentChange` was being uploaded. */
+async function clearPendingChange(store: LocalStore, sentChange: ReminderChange): Promise<void> {
+  await updateDocument<ReminderChange | null>(store, PENDING_CHANGE_KEY, (change) =>
+    change?.reminderTime === sentChange.reminderTime ? null : change,
+  );
+}
+
 export function useReminderTimeUpload(): void {
   const { store } = useAccount();
   const isOnline = useIsOnline();
@@ -37,7 +45,7 @@ export function useReminderTimeUpload(): void {
   useEffect(() => {
     if (isOnline && pendingChange) {
       updateProfile(pendingChange, {
-        onSuccess: () => void deleteDocument(store, PENDING_CHANGE_KEY),
+        onSuccess: () => void clearPendingChange(store, pendingChange),
       });
     }
   }, [isOnline, pendingChange, store, updateProfile]);
