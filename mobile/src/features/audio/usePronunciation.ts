@@ -41,9 +41,11 @@ export function usePronunciation(): Pronunciation {
   const { audioPlayer, speech } = useServices();
   const account = useAccount();
   const activeCount = useRef(0);
+  const stopCount = useRef(0);
   const [isPlaying, setIsPlaying] = useState(false);
 
   const stop = useCallback(() => {
+    stopCount.current += 1;
     if (activeCount.current > 0) {
       audioPlayer.stop();
       void speech.stop();
@@ -61,10 +63,15 @@ export function usePronunciation(): Pronunciation {
       setIsPlaying(true);
       try {
         const rate = isSlow ? SLOW_RATE : NORMAL_RATE;
+        const initialStopCount = stopCount.current;
         // A recording that has not reached this device yet falls back to the synthetic voice.
         const clip =
           givenClip ??
           (recordingId && (await loadRecording(account, recordingId).catch(() => null)));
+        if (stopCount.current !== initialStopCount) {
+          // It was stopped while the recording loaded.
+          return;
+        }
         if (clip) {
           await speech.stop();
           await audioPlayer.play(clip, rate);

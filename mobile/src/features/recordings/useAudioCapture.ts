@@ -76,11 +76,17 @@ export function useAudioCapture(options: CaptureOptions): AudioCapture {
   useEffect(() => () => void endRecording('cancelled'), [endRecording]);
 
   const isRecording = progress !== null;
-  useEffect(
-    () =>
-      isRecording ? focusManager.subscribe(() => void endRecording('interrupted')) : undefined,
-    [endRecording, isRecording],
-  );
+  useEffect(() => {
+    if (!isRecording) {
+      return;
+    }
+    // iOS reports the return from its permission prompt after the recording has started.
+    return focusManager.subscribe((isFocused) => {
+      if (!isFocused) {
+        void endRecording('interrupted');
+      }
+    });
+  }, [endRecording, isRecording]);
 
   function startMeter(recording: ActiveRecording): void {
     const startTime = Date.now();

@@ -4,13 +4,20 @@ import { useTranslation } from 'react-i18next';
 import type { Item } from '@/api/generated';
 import { Badge } from '@/components/Badge';
 
+export function getDeliveryStatus(item: Item): 'delivered' | 'read' | 'played' | 'answered' {
+  if (item.completedAt) {
+    return item.type === 'check' ? 'answered' : 'played';
+  }
+  return item.readAt ? 'read' : 'delivered';
+}
+
 /** Tells the sender what the recipient has done with `item`. */
 export function DeliveryBadge({ item }: { item: Item }): ReactNode {
   const { t } = useTranslation();
-  if (!item.readAt) {
-    return <Badge icon="check" label={t('partner.status.delivered')} />;
-  }
-  const completedStatus = item.type === 'check' ? 'answered' : 'played';
-  const status = item.completedAt ? completedStatus : 'read';
-  return <Badge tone="primary" icon="check-double" label={t(`partner.status.${status}`)} />;
+  const label = t(`partner.status.${getDeliveryStatus(item)}`);
+  return item.readAt ? (
+    <Badge tone="primary" icon="check-double" label={label} />
+  ) : (
+    <Badge icon="check" label={label} />
+  );
 }

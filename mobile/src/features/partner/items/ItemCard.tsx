@@ -13,7 +13,7 @@ import { ClipButton } from '@/features/recordings/ClipPlayer';
 import { ITEM_TYPE_STYLES } from '../itemTypes';
 import type { MailboxName } from '../mailbox/mailboxSync';
 import { openChallenge, openItem } from '../routes';
-import { DeliveryBadge } from './DeliveryBadge';
+import { DeliveryBadge, getDeliveryStatus } from './DeliveryBadge';
 import { SaveItemButton } from './SaveItemButton';
 import { useItemText } from './useItemText';
 
@@ -51,6 +51,9 @@ export function ItemCard({ item, mailbox }: { item: Item; mailbox: MailboxName }
       ? t('partner.item.inVoice', { type: typeLabel, name: senderName })
       : typeLabel;
   const meaning = isNewWord && [phrase?.romanization, phrase?.meaning].filter(Boolean).join(' · ');
+  const status = isReceived
+    ? isUnread && t('partner.item.unread')
+    : t(`partner.status.${getDeliveryStatus(item)}`);
   const detail = meaning || challengeStatus || sentTime;
 
   return (
@@ -58,9 +61,7 @@ export function ItemCard({ item, mailbox }: { item: Item; mailbox: MailboxName }
       <View className="flex-row items-center gap-3">
         <Pressable
           role="button"
-          aria-label={[isUnread && t('partner.item.unread'), caption, title, detail]
-            .filter(Boolean)
-            .join(', ')}
+          aria-label={[status, caption, title, detail].filter(Boolean).join(', ')}
           onPress={() => openItem(item.id)}
           className="flex-1 flex-row items-center gap-3 py-3 active:opacity-60"
         >
@@ -89,12 +90,15 @@ export function ItemCard({ item, mailbox }: { item: Item; mailbox: MailboxName }
             >
               {title}
             </Text>
-            <Text variant="small" color="muted" numberOfLines={2}>
-              {detail}
-            </Text>
+            <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+              <Text variant="small" color="muted" numberOfLines={2} className="shrink">
+                {detail}
+              </Text>
+              {!isReceived && <DeliveryBadge item={item} />}
+            </View>
           </View>
         </Pressable>
-        {isReceived ? <QuickAction item={item} /> : <DeliveryBadge item={item} />}
+        {isReceived && <QuickAction item={item} />}
       </View>
       {isNewWord && <SaveItemButton item={item} appearance="surface" className="mb-3.5" />}
     </Card>

@@ -6,6 +6,7 @@ import type { Item, ItemDetail } from '@/api/generated';
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
+import { Mascot } from '@/components/mascot/Mascot';
 import { Text } from '@/components/Text';
 import { PhraseContent } from '@/features/phrases/PhraseContent';
 import { PhraseRow } from '@/features/phrases/PhraseRow';
@@ -19,39 +20,62 @@ import { useItemText } from './useItemText';
 
 const MAX_HEADLINE_LENGTH = 80;
 
-/** Who sent what, with their words and their voice. */
-function MessageCard({ item, mailbox }: ItemDetail): ReactNode {
+/** Who sent what. A type that asks for work leaves out the mascot, to keep that work in view. */
+function ItemHeading({ item, mailbox }: ItemDetail): ReactNode {
   const { t } = useTranslation();
   const { senderName: name, challengeStatus } = useItemText(item);
-  const isReceived = mailbox === 'inbox';
-  const tone = isReceived ? 'partner' : 'primary';
-  return (
-    <Card appearance="tint" tone={tone} radius={radii.banner} className="gap-3 p-4">
-      <View className="flex-row items-center gap-3">
-        <IconTile {...ITEM_TYPE_STYLES[item.type]} appearance="fill" />
+  const title =
+    mailbox === 'inbox' ? t(`partner.from.${item.type}`, { name }) : t('partner.item.fromYou');
+  if (item.type === 'challenge' || item.type === 'check') {
+    return (
+      <View className="flex-row items-center gap-3 py-1">
+        <IconTile {...ITEM_TYPE_STYLES[item.type]} appearance="fill" size={56} />
         <View className="flex-1">
-          <Text variant="cardTitle" color={`${tone}-text`}>
-            {isReceived ? t(`partner.from.${item.type}`, { name }) : t('partner.item.fromYou')}
-          </Text>
-          {challengeStatus && <Text variant="label">{challengeStatus}</Text>}
+          <Text variant="heading">{title}</Text>
+          {challengeStatus && <Text color="muted">{challengeStatus}</Text>}
         </View>
       </View>
+    );
+  }
+  return (
+    <View className="items-center gap-1">
+      <Mascot
+        pose={item.type === 'encouragement' ? 'celebrating' : 'together'}
+        width={item.phrases.length > 0 ? 140 : 220}
+      />
+      <Text variant="heading" isCentered>
+        {title}
+      </Text>
+    </View>
+  );
+}
+
+/** The sender's words and voice. */
+function MessageCard({ item, mailbox }: ItemDetail): ReactNode {
+  const { t } = useTranslation();
+  const { senderName: name } = useItemText(item);
+  const isReceived = mailbox === 'inbox';
+  const tone = isReceived ? 'partner' : 'primary';
+  const isHeadline = item.phrases.length === 0 && item.text.length <= MAX_HEADLINE_LENGTH;
+  return (
+    <Card appearance="tint" tone={tone} radius={radii.banner}>
       {item.text !== '' && (
-        <Text variant={item.text.length > MAX_HEADLINE_LENGTH ? 'body' : 'heading'} selectable>
+        <Text
+          variant={isHeadline ? 'phrase' : 'cardTitle'}
+          isCentered={isHeadline}
+          selectable
+          className={isHeadline ? 'py-4' : ''}
+        >
           {item.text}
         </Text>
       )}
       {item.recording && (
-        <View className="rounded-card bg-surface py-2.5 pe-4 ps-2.5">
-          <ClipPlayer
-            source={item.recording.id}
-            durationMs={item.recording.durationMs}
-            label={
-              isReceived ? t('partner.item.playVoice', { name }) : t('partner.recorder.playOwn')
-            }
-            tone={tone}
-          />
-        </View>
+        <ClipPlayer
+          source={item.recording.id}
+          durationMs={item.recording.durationMs}
+          label={isReceived ? t('partner.item.playVoice', { name }) : t('partner.recorder.playOwn')}
+          tone={tone}
+        />
       )}
     </Card>
   );
@@ -89,10 +113,12 @@ function ItemPhrases({ item }: { item: Item }): ReactNode {
 }
 
 export function ItemContent({ item, mailbox }: ItemDetail): ReactNode {
+  const isMessageOnly = item.phrases.length === 0;
   return (
-    <>
-      <MessageCard item={item} mailbox={mailbox} />
+    <View className={`gap-3 ${isMessageOnly ? 'my-auto pb-10' : ''}`}>
+      <ItemHeading item={item} mailbox={mailbox} />
+      {(item.text !== '' || item.recording) && <MessageCard item={item} mailbox={mailbox} />}
       <ItemPhrases item={item} />
-    </>
+    </View>
   );
 }

@@ -16,7 +16,7 @@ import { showToast } from '@/stores/toastStore';
 import type { Appearance } from '@/theme/surfaces';
 
 import { changeItem } from '../mailbox/mailboxSync';
-import { planSave, type SavePlan } from './receivedPhrases';
+import { planSave } from './receivedPhrases';
 import { useItemJourney, useUsableJourneys } from './useItemJourney';
 import { useItemText } from './useItemText';
 
@@ -50,7 +50,12 @@ function SaveInJourneyButton({
     planSave(reader, journeyId, item, snapshot),
   ).data;
   const saving = useMutation({
-    mutationFn: async (savePlan: Exclude<SavePlan, { action: 'none' }>) => {
+    mutationFn: async () => {
+      // Planned again, because `plan` may still be loading or be out of date.
+      const savePlan = await planSave(account.store, journeyId, item, snapshot);
+      if (savePlan.action === 'none') {
+        return;
+      }
       const { status } =
         savePlan.action === 'create'
           ? await addition.mutateAsync(savePlan.phrase)
@@ -66,8 +71,8 @@ function SaveInJourneyButton({
     onPress?.();
     if (plan?.action === 'none') {
       router.push(`/phrases/${plan.phraseId}`);
-    } else if (plan) {
-      saving.mutate(plan);
+    } else {
+      saving.mutate();
     }
   }
 
@@ -86,13 +91,7 @@ function SaveInJourneyButton({
   const label =
     plan?.action === 'update' ? t(updateKey, { name: senderName }) : t('phrases.saveToLog');
   return (
-    <Button
-      {...buttonProps}
-      label={saveLabel ?? label}
-      icon="bookmark"
-      isDisabled={!plan}
-      onPress={handlePress}
-    />
+    <Button {...buttonProps} label={saveLabel ?? label} icon="bookmark" onPress={handlePress} />
   );
 }
 

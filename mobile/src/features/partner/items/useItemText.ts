@@ -6,7 +6,7 @@ import { useFormat } from '@/i18n/useFormat';
 import { useAccount } from '@/providers/accountContext';
 import { getToday } from '@/storage/localStore';
 
-const DUE_DATE_FORMAT = { month: 'short', day: 'numeric' } as const;
+const DAY_FORMAT = { month: 'short', day: 'numeric' } as const;
 
 interface ItemText {
   senderName: string;
@@ -39,8 +39,11 @@ export function useItemText(item: Item): ItemText {
     if (sentDate === today) {
       return formatDate(item.createdAt, { timeStyle: 'short' });
     }
-    const isYesterday = sentDate === addDaysToDate(today, -1);
-    return isYesterday ? t('partner.item.yesterday') : formatDate(item.createdAt);
+    if (sentDate === addDaysToDate(today, -1)) {
+      return t('partner.item.yesterday');
+    }
+    const isThisYear = sentDate.slice(0, 4) === today.slice(0, 4);
+    return formatDate(sentDate, isThisYear ? DAY_FORMAT : undefined);
   }
 
   function getChallengeStatus(): string | null {
@@ -52,7 +55,7 @@ export function useItemText(item: Item): ItemText {
       return null;
     }
     const key = item.dueDate < today ? 'partner.challenge.overdue' : 'partner.challenge.due';
-    return t(key, { count, date: formatDate(item.dueDate, DUE_DATE_FORMAT) });
+    return t(key, { count, date: formatDate(item.dueDate, DAY_FORMAT) });
   }
 
   return {

@@ -61,9 +61,9 @@ export function InviteContent({ invite }: { invite?: InviteInfo | null }): React
   }
   return (
     <>
-      <View className="items-center gap-1 pb-1">
-        <Mascot width={190} />
-        <Text role="heading" variant="heading" isCentered>
+      <View className="grow items-center justify-center gap-1 pb-1">
+        <Mascot width={200} />
+        <Text role="heading" variant="heading" isCentered className="max-w-72">
           {t('partner.invite.title')}
         </Text>
       </View>

@@ -117,7 +117,9 @@ export async function refreshItem(
 }
 
 export function refetchItems({ queryClient }: Account): void {
-  void queryClient.invalidateQueries({ queryKey: [ITEMS_QUERY_KEY] });
+  const filters = { queryKey: [ITEMS_QUERY_KEY] };
+  // Invalidation alone would reuse a first fetch that is in flight, and may predate the change.
+  void queryClient.cancelQueries(filters).then(() => queryClient.invalidateQueries(filters));
 }
 
 /** Applies `change` to a received item at once, also offline. */
