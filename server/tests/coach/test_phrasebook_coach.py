@@ -134,6 +134,16 @@ def test_a_politeness_question_is_answered_from_the_register():
     assert (reply.kind, reply.card.speech_register) == ("politeness", "polite")
 
 
+def test_a_request_for_a_polite_wording_is_told_the_register_of_the_card():
+    reply = answer_question("How do I say goodnight politely?")
+
+    assert (reply.kind, reply.card.meaning) == ("politeness", "Goodnight")
+
+
+def test_a_language_is_recognized_by_an_alias():
+    assert find_meaning("How do I say I miss you in Mandarin?", target_lang="zh-Hans")
+
+
 @pytest.mark.parametrize("question", ["Is this polite?", "How do I say…"])
 def test_a_question_without_a_phrase_asks_for_one(question):
     assert answer_question(question).reason == "missing_phrase"

@@ -35,6 +35,10 @@ class Grammar(BaseModel):
     """Words that introduce reported speech, after which `person_rewrites` apply: "tell her"."""
     remainder_frames: tuple[str, ...] = ()
     """Words that can remain around the phrase in any kind of question: "in Japanese"."""
+    register_words: tuple[str, ...] = ()
+    """Words that ask for a register, so that the reply must state the card's: "politely"."""
+    language_aliases: dict[str, tuple[str, ...]] = {}
+    """Names of languages besides CLDR's, by primary language subtag: "Mandarin"."""
     person_rewrites: dict[str, str] = {}
     """Replacements that turn reported speech into direct speech: "miss her" to "miss you"."""
     synonyms: dict[str, str] = {}

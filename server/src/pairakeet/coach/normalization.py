@@ -14,7 +14,9 @@ KATAKANA_FOLDING = {code_point: code_point - 0x60 for code_point in range(0x30A1
 REPEATED_LETTER_PATTERN = re.compile(r"(.)\1+")
 # From Thai on, scripts have no word spaces or are typed through an IME.
 FIRST_CODE_POINT_WITHOUT_TYPOS = 0x0E00
-MIN_LENGTH_FOR_OMISSION = 5
+VOWEL_PATTERN = re.compile("[aeiouwyаеиоуыэюяіαεηιουω]")
+MIN_LENGTH_FOR_OMISSION = 4
+MIN_LENGTH_FOR_VOWEL_SUBSTITUTION = 5
 MIN_LENGTH_FOR_SUBSTITUTION = 7
 MIN_SIMILARITY = 62
 # Short alphabetic words resemble each other by chance: hello, bell.
@@ -57,7 +59,11 @@ def is_typo(typed: str, expected: str) -> bool:
         return True
     if len(typed) < len(expected):
         return len(expected) >= MIN_LENGTH_FOR_OMISSION
-    return len(expected) >= MIN_LENGTH_FOR_SUBSTITUTION and typed[-1] == expected[-1]
+    if typed[-1] != expected[-1]:
+        return False
+    if VOWEL_PATTERN.sub("", typed) == VOWEL_PATTERN.sub("", expected):
+        return len(expected) >= MIN_LENGTH_FOR_VOWEL_SUBSTITUTION
+    return len(expected) >= MIN_LENGTH_FOR_SUBSTITUTION
 
 
 def score_similarity(typed: str, wording: str) -> float:

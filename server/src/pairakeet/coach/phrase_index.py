@@ -51,7 +51,8 @@ class PhraseIndex:
         ]
         self._by_normalized: dict[str, list[IndexedWording]] = defaultdict(list)
         self._by_canonical: dict[str, list[IndexedWording]] = defaultdict(list)
-        self._known_words: set[str] = set()
+        # A word that is known to exist is never taken for a typo of another.
+        self._known_words = set(list_example_words(language_tag))
         for wording in self.wordings:
             self._by_normalized[remove_spaces(wording.normalized)].append(wording)
             self._by_canonical[remove_spaces(wording.canonical)].append(wording)
@@ -115,6 +116,12 @@ def list_wordings(language_tag: str) -> Iterator[tuple[EntryKey, str]]:
     for phrase_id, entry in entries.items():
         for text in (*entry.paraphrases, *grammar_paraphrases.get(phrase_id, ())):
             yield EntryKey("phrasebook", phrase_id), text
+
+
+def list_example_words(language_tag: str) -> Iterator[str]:
+    phrasebook = get_phrasebook(language_tag)
+    for entry in phrasebook.phrases.values() if phrasebook else ():
+        yield from normalize_text(entry.example).split()
 
 
 def list_situation_titles(language_tag: str) -> Iterator[tuple[EntryKey, str]]:

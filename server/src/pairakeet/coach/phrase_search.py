@@ -52,7 +52,9 @@ class PhraseSearch:
             for parsed in self._parses:
                 for fragment in filter(None, dict.fromkeys(parsed.fragments)):
                     for wording in self._look_up(lookup, parsed, fragment):
-                        yield Match(wording.key, parsed.intent == "politeness")
+                        yield Match(
+                            wording.key, parsed.intent == "politeness" or parsed.has_register_words
+                        )
 
     def find_near_keys(self) -> list[EntryKey]:
         """Return entries whose wording or situation resembles the phrase, the closest first."""

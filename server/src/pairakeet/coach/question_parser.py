@@ -22,11 +22,12 @@ MAX_CORRECTED_WORD_COUNT = 20
 Intent = Literal["politeness", "meaning", "translation", "unknown"]
 
 
-@dataclass(frozen=True)
+@dataclass
 class ParsedQuestion:
     intent: Intent
     fragments: list[str]
     """Candidates for the phrase, from the whole question to the most reduced one."""
+    has_register_words: bool = False
 
     @property
     def phrase(self) -> str:
@@ -74,6 +75,8 @@ def remove_frames(text: str, grammar: Grammar) -> list[ParsedQuestion]:
     """Return a parse for each kind of frame in `text`: a phrase can itself look like a frame."""
     parses = find_framed_phrases(text, grammar) or [ParsedQuestion("unknown", [text])]
     for parsed in parses:
+        parsed.has_register_words = bool(list_remainders(text, grammar.register_words, grammar))
+        parsed.fragments.extend(list_remainders(parsed.phrase, grammar.register_words, grammar))
         reported_fragments = list_remainders(parsed.phrase, grammar.reported_speech_frames, grammar)
         parsed.fragments.extend(reported_fragments)
         parsed.fragments.extend(list_remainders(parsed.phrase, grammar.remainder_frames, grammar))
@@ -111,15 +114,14 @@ def mark_language_names(text: str, question_lang: str, journey_langs: Sequence[s
 
     Other languages' names stay, so a request for a third language matches no phrase.
     """
-    names = Locale.parse(question_lang, sep="-").languages
-    has_word_spaces = get_grammar(question_lang).has_word_spaces
-    for language_tag in journey_langs:
-        name = normalize_text(names.get(language_tag.split("-")[0], ""))
-        if not name:
-            continue
-        stem = name[: max(MIN_STEM_LENGTH, len(name) - MAX_INFLECTION_LENGTH)]
-        pattern = f"{re.escape(stem)}[^ ]*" if has_word_spaces else re.escape(name)
-        text = re.sub(pattern, LANGUAGE_MARKER, text)
+    grammar = get_grammar(question_lang)
+    cldr_names = Locale.parse(question_lang, sep="-").languages
+    for subtag in (language_tag.split("-")[0] for language_tag in journey_langs):
+        names = [cldr_names.get(subtag, ""), *grammar.language_aliases.get(subtag, ())]
+        for name in filter(None, map(normalize_text, names)):
+            stem = name[: max(MIN_STEM_LENGTH, len(name) - MAX_INFLECTION_LENGTH)]
+            pattern = f"{re.escape(stem)}[^ ]*" if grammar.has_word_spaces else re.escape(name)
+            text = re.sub(pattern, LANGUAGE_MARKER, text)
     return collapse_spaces(text)
 
 
