@@ -36,7 +36,7 @@ test('the chips build a question, and near phrases lead to a card', async ({ pag
   await page.keyboard.type("I don't love you");
   await expect(page.getByLabel('Your question')).toHaveValue("How do I say “I don't love you”?");
   await page.keyboard.press('Enter');
-  await expect(getText(page, 'Is it one of these?')).toBeVisible();
+  await expect(getText(page, 'The closest phrases I have')).toBeVisible();
   await expect(getText(page, '10 questions left')).toBeVisible();
   await checkScreen(page, 'coach-no-match');
 
@@ -127,4 +127,17 @@ test("a model's plain-text reply is saved through Phrase Edit", async ({ page })
 
   await openTab(page, 'Log');
   await expect(getText(page, 'おおきに')).toBeVisible();
+});
+
+test('a card can be sent to the partner for a check', async ({ page }) => {
+  await signIn(page, await createAccount({ hasDemoHistory: true, hasDemoPartner: true }));
+  await openTab(page, 'Coach');
+  await askQuestion(page, 'How do I thank her mum for dinner?');
+  await expect(page.getByRole('button', { name: 'Ask Yuki' }).first()).toBeVisible();
+  await checkScreen(page, 'coach');
+
+  await page.getByRole('button', { name: 'Ask Yuki' }).first().click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Send' }).click();
+
+  await expect(getText(page, /^Sent to Yuki/)).toBeVisible();
 });

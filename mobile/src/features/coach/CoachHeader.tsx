@@ -18,7 +18,7 @@ function QuestionCounter({ count }: { count: number }): ReactNode {
   return (
     <View
       aria-live="polite"
-      className={`max-w-[48%] rounded-card border-2 px-3 py-1.5 ${colorClassName}`}
+      className={`max-w-[52%] rounded-card border-2 px-2.5 py-1.5 ${colorClassName}`}
     >
       <Text
         variant="label"

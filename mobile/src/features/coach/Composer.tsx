@@ -9,6 +9,8 @@ import { Text } from '@/components/Text';
 import { validateLength } from '@/i18n/validation';
 
 const MAX_QUESTION_LENGTH = 1000;
+const MAX_INPUT_HEIGHT = 120;
+// Translations put the phrase in different positions, and this character finds it.
 const PHRASE_MARKER = '\ufffc';
 
 interface ComposerProps extends PropsWithChildren {
@@ -96,7 +98,10 @@ export function Composer({
             aria-disabled={!isEditable}
             hasError={Boolean(error)}
             returnKeyType="send"
-            submitBehavior="submit"
+            blurOnSubmit
+            multiline
+            numberOfLines={draft ? undefined : 1}
+            style={{ maxHeight: MAX_INPUT_HEIGHT }}
           />
         </View>
         <IconButton

@@ -28,11 +28,15 @@ function NoMatch({ reply, onAsk }: Pick<ReplyProps, 'onAsk'> & { reply: NoMatchR
     <>
       <CoachBubble>
         <Text>{t(`coach.noMatch.${reply.reason}`)}</Text>
-        {reply.nearCards.length > 0 && <Text variant="button">{t('coach.noMatch.near')}</Text>}
         <Text variant="small" color="muted">
           {t('coach.noMatch.free')}
         </Text>
       </CoachBubble>
+      {reply.nearCards.length > 0 && (
+        <Text variant="label" color="muted" className="px-1">
+          {t('coach.noMatch.near')}
+        </Text>
+      )}
       {reply.nearCards.map((card) => (
         <PhraseRow
           key={`${card.origin}:${card.target}`}
