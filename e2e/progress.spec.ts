@@ -13,7 +13,7 @@ import {
 test('Home leads to the streak calendar, the goal and Progress', async ({ page }) => {
   await signIn(page, await createAccount({ hasDemoHistory: true }));
   await expect(getText(page, '8 phrases due')).toBeVisible();
-  await expect(getText(page, 'Saying I love you')).toBeVisible();
+  await expect(getText(page, 'Picture dictionary')).toBeVisible();
   await checkScreen(page, 'home');
 
   await press(page, '12-day streak');
@@ -90,4 +90,26 @@ test('after a downgrade the user chooses the journey to keep', async ({ page }) 
   await press(page, 'Edit For Yuki');
   await expect(page.getByRole('button', { name: 'Keep this journey' })).toBeVisible();
   await checkScreen(page, 'journey-edit');
+});
+
+test('archiving the last journey leaves a Home that offers a new one', async ({ page }) => {
+  const account = await createAccount();
+  await createJourney(account);
+  await signIn(page, account);
+  await press(page, /Open Progress$/);
+  await expect(getText(page, 'Start practising')).toBeVisible();
+  await checkScreen(page, 'progress-empty');
+  await press(page, 'For Yuki');
+  await press(page, 'Manage journeys');
+  await press(page, 'Edit For Yuki');
+  await press(page, 'Archive this journey');
+  await press(page, 'Archive');
+  await expect(getText(page, 'Archived')).toBeVisible();
+
+  await press(page, 'Back');
+  await press(page, 'Back');
+
+  await expect(getText(page, 'Hi, Sam')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Start a journey' })).toBeVisible();
+  await checkScreen(page, 'home-no-journey');
 });

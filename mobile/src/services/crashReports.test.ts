@@ -7,10 +7,9 @@ const mockEnvelopes = [];
 
 // The real SDK, with a transport that records what it would send.
 jest.mock('@sentry/react-native', () => {
-  // Importing the SDK starts an interval, which would keep Jest from exiting.
-  jest.useFakeTimers();
+  // The SDK starts intervals on import and in init, which would keep Jest from exiting.
+  jest.useFakeTimers({ advanceTimers: true });
   const sdk = jest.requireActual('@sentry/react-native');
-  jest.useRealTimers();
   const transport = () => ({
     send: async (envelope) => mockEnvelopes.push(envelope) && {},
     flush: async () => true,

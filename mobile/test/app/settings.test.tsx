@@ -2,6 +2,7 @@ import { getCalendars } from 'expo-localization';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { i18n } from '@/i18n';
+import { setDocument } from '@/storage/documents';
 import { openLocalStore } from '@/storage/openLocalStore';
 import { getPhraseCounts } from '@/storage/phraseQueries';
 import { useAccountStore } from '@/stores/accountStore';
@@ -323,5 +324,17 @@ test('a failure of the local database during a sync is reported', async () => {
 
   await act(() => useAccountStore.getState().account.syncEngine.requestSync());
 
+  expect(services.reportError).toHaveBeenCalledWith(error);
+});
+
+test('an error that reaches the crash screen is reported', async () => {
+  const { services } = await renderSettings();
+  const error = new Error('database disk image is malformed');
+  jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  jest.spyOn(getStore(), 'read').mockRejectedValue(error);
+
+  await act(() => setDocument(getStore(), 'anyKey', true));
+
+  await screen.findByText(/^Pairakeet hit a snag/);
   expect(services.reportError).toHaveBeenCalledWith(error);
 });

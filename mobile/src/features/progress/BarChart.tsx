@@ -88,11 +88,20 @@ interface BarChartProps {
   today: string;
   tone: Tone;
   height: number;
+  /** Fills the chart while every value is 0. */
+  emptyMessage: string;
   /** Words a day's value for a screen reader. */
   describeValue: (value: number) => string;
 }
 
-export function BarChart({ days, today, tone, height, describeValue }: BarChartProps): ReactNode {
+export function BarChart({
+  days,
+  today,
+  tone,
+  height,
+  emptyMessage,
+  describeValue,
+}: BarChartProps): ReactNode {
   const { formatDate, formatNumber } = useFormat();
   const { isRtl } = useTheme();
   const [chartWidth, setChartWidth] = useState(0);
@@ -119,6 +128,13 @@ export function BarChart({ days, today, tone, height, describeValue }: BarChartP
             ))}
           </Svg>
         </View>
+        {days.every(({ value }) => value === 0) && (
+          <View className="absolute inset-0 justify-center px-4">
+            <Text variant="small" color="muted" isCentered>
+              {emptyMessage}
+            </Text>
+          </View>
+        )}
         <View className="flex-1 flex-row">
           {bars.map((bar) => (
             <View

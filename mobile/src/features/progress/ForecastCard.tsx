@@ -35,6 +35,7 @@ export function ForecastCard({ journeyId, today }: ForecastCardProps): ReactNode
             today={today}
             tone="premium"
             height={90}
+            emptyMessage={t('progress.noForecast')}
             describeValue={(count) => t('home.due', { count })}
           />
         )}

@@ -52,6 +52,7 @@ export function XpCard({ journeyId, today }: { journeyId: string; today: string 
             today={today}
             tone="primary"
             height={140}
+            emptyMessage={t('progress.noXp')}
             describeValue={(xp) => t('progress.xpAmount', { xp })}
           />
         )}

@@ -2,7 +2,7 @@ import { format } from 'date-fns/format';
 import { parse } from 'date-fns/parse';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Switch } from 'react-native';
+import { Switch, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { MascotPrompt } from '@/components/MascotPrompt';
@@ -54,7 +54,7 @@ function TimeRow({ time }: { time: string }): ReactNode {
   const saveTime = useSaveReminderTime();
   const [isPicking, setIsPicking] = useState(false);
   return (
-    <>
+    <View className={isPicking ? 'pb-3' : ''}>
       <Row
         icon="clock"
         label={t('settings.reminders.time')}
@@ -71,7 +71,7 @@ function TimeRow({ time }: { time: string }): ReactNode {
           onClose={() => setIsPicking(false)}
         />
       )}
-    </>
+    </View>
   );
 }
 

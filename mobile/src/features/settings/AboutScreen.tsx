@@ -1,12 +1,14 @@
 import Constants from 'expo-constants';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Card } from '@/components/Card';
+import { IconTile } from '@/components/IconTile';
 import { Mascot } from '@/components/mascot/Mascot';
-import { Row, RowGroup } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { SectionHeader } from '@/components/SectionHeader';
 import { Text } from '@/components/Text';
 
 const SECTIONS = [
@@ -42,17 +44,22 @@ export function AboutScreen(): ReactNode {
         </Text>
       </View>
       {SECTIONS.map((section) => (
-        <RowGroup key={section.name} title={t(`settings.about.${section.name}`)}>
+        <Fragment key={section.name}>
+          <SectionHeader title={t(`settings.about.${section.name}`)} />
           {section.topics.map(({ name, icon, tone }) => (
-            <Row
-              key={name}
-              icon={icon}
-              tone={tone}
-              label={t(`settings.about.${name}.title`)}
-              detail={t(`settings.about.${name}.text`)}
-            />
+            <Card key={name} className="gap-2 p-4">
+              <View className="flex-row items-center gap-3">
+                <IconTile icon={icon} tone={tone} size={36} />
+                <Text variant="button" className="flex-1">
+                  {t(`settings.about.${name}.title`)}
+                </Text>
+              </View>
+              <Text variant="small" color="muted">
+                {t(`settings.about.${name}.text`)}
+              </Text>
+            </Card>
           ))}
-        </RowGroup>
+        </Fragment>
       ))}
     </Screen>
   );

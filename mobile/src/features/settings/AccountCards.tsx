@@ -7,6 +7,7 @@ import { PressableCard } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { Text } from '@/components/Text';
+import { Avatar } from '@/features/partner/Avatar';
 import { usePlanStatus } from '@/features/paywall/usePlanStatus';
 import { useAccountState } from '@/providers/accountContext';
 
@@ -23,7 +24,7 @@ export function ProfileCard(): ReactNode {
         onPress={() => setIsEditing(true)}
         className="flex-row items-center gap-3 p-3.5"
       >
-        <IconTile icon="user" appearance="fill" size={56} />
+        <Avatar name={displayName ?? email} color="primary" size={52} />
         <View className="flex-1">
           <Text variant="heading">{displayName}</Text>
           <Text variant="small" color="muted" numberOfLines={1} ellipsizeMode="middle">

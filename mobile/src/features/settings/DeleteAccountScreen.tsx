@@ -11,6 +11,7 @@ import { Row, RowGroup } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { closeAccount } from '@/features/account/accountLifecycle';
+import { usePartnerLink } from '@/features/partner/link/queries';
 import { getErrorMessage } from '@/i18n/errorMessages';
 import { useAccount, useAccountState } from '@/providers/accountContext';
 import { useServices } from '@/providers/servicesContext';
@@ -20,6 +21,7 @@ import { showToast } from '@/stores/toastStore';
 function Consequences(): ReactNode {
   const { t } = useTranslation();
   const { tier, source } = useAccountState().entitlement;
+  const isLinked = usePartnerLink() !== null;
   return (
     <RowGroup>
       <Row
@@ -28,12 +30,14 @@ function Consequences(): ReactNode {
         label={t('settings.delete.data.title')}
         detail={t('settings.delete.data.text')}
       />
-      <Row
-        icon="link-slash"
-        tone="partner"
-        label={t('settings.delete.partner.title')}
-        detail={t('settings.delete.partner.text')}
-      />
+      {isLinked && (
+        <Row
+          icon="link-slash"
+          tone="partner"
+          label={t('settings.delete.partner.title')}
+          detail={t('settings.delete.partner.text')}
+        />
+      )}
       {tier === 'premium' && source === 'own' && (
         <Row
           icon="crown"
