@@ -152,7 +152,8 @@ test("a phrase check brings the partner's own wording into the Log", async ({
   await expect(getText(sam, 'Confirmed by Yuki')).toBeVisible();
   await checkScreen(sam, 'phrase-detail-confirmed');
   await press(sam, 'Say it and compare');
-  await checkScreen(sam, 'phrase-compare');
+  await startRecording(sam);
+  await checkScreen(sam, 'phrase-compare-recording');
 });
 
 test("a recorded word plays offline in flashcards, in the partner's voice", async ({
@@ -168,7 +169,6 @@ test("a recorded word plays offline in flashcards, in the partner's voice", asyn
   await checkScreen(yuki, 'compose-type-phrase');
   await press(yuki, 'Add phrase');
   await startRecording(yuki);
-  await checkScreen(yuki, 'compose-recording');
   await press(yuki, 'Stop recording');
   await expect(yuki.getByRole('button', { name: 'Play your recording' })).toBeVisible();
   await checkScreen(yuki, 'compose-word');

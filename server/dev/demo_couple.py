@@ -145,7 +145,7 @@ async def _add_items(writer: _ItemWriter, sam: User, yuki: User) -> None:
         yuki,
         50,
         type="note",
-        text="Mum keeps asking when you’re coming. 早く会いたいな",
+        text="Mum keeps asking when you’re coming.\n早く会いたいな",
         recording_id=await writer.add_recording(yuki),
     )
     await writer.add_item(yuki, 24, type="encouragement", text="So proud of you!")

@@ -7,7 +7,7 @@ type Unsubscribe = () => void;
 
 export interface Push extends Reminders {
   /**
-   * Asks for permission if the system allows, and resolves to this device's token, or to null
+   * Asks for permission at most once per launch, and resolves to this device's token, or to null
    * without permission. `channelName` names the notifications in Android's settings.
    */
   register(channelName: string): Promise<string | null>;
@@ -19,6 +19,8 @@ export interface Push extends Reminders {
 
 /** The operator's relay names this channel in its Android messages. */
 const PARTNER_CHANNEL_ID = 'partner';
+
+let permissionPrompt: Promise<unknown> | undefined;
 
 function getItemId({ request }: Notifications.Notification): string | null {
   const itemId = request.content.data?.itemId;
@@ -36,7 +38,9 @@ export const devicePush: Push = {
         importance: Notifications.AndroidImportance.HIGH,
       });
     }
-    if ((await deviceReminders.requestPermission()) !== 'granted') {
+    // Closing the prompt returns to the foreground, which registers again: that must not prompt.
+    await (permissionPrompt ??= deviceReminders.requestPermission());
+    if ((await deviceReminders.getPermission()) !== 'granted') {
       return null;
     }
     const { type, data } = await Notifications.getDevicePushTokenAsync();

@@ -2,7 +2,6 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { PhraseSnapshot } from '@/api/generated';
 import { Button } from '@/components/Button';
 import { FieldFrame } from '@/components/FieldFrame';
 import { IconButton } from '@/components/IconButton';
@@ -35,9 +34,9 @@ export function PhrasesField({ draft, error, onChange }: PhrasesFieldProps): Rea
   const closeSheet = (): void => setOpenSheet(null);
 
   // The form lives outside its sheet, so that closing the sheet keeps what was typed.
-  const form = useTypedPhraseForm((phrase: PhraseSnapshot) => {
+  const form = useTypedPhraseForm((phrase, resetForm) => {
     onChange({ phrases: [...phrases, phrase] });
-    form.resetForm();
+    resetForm();
     closeSheet();
   });
 

@@ -17,13 +17,13 @@ import { toSnapshot } from './drafts';
 type PhraseForm = FormikProps<PhraseFormValues>;
 
 export function useTypedPhraseForm(
-  onSubmit: (phrase: PhraseSnapshot) => void,
+  onSubmit: (phrase: PhraseSnapshot, resetForm: () => void) => void,
   initialMeaning?: string,
 ): PhraseForm {
   return useFormik({
     initialValues: toFormValues({ meaning: initialMeaning }),
     validate: validateFormValues,
-    onSubmit: (values) => onSubmit(toSnapshot(toPhraseText(values))),
+    onSubmit: (values, { resetForm }) => onSubmit(toSnapshot(toPhraseText(values)), resetForm),
   });
 }
 
