@@ -1,7 +1,6 @@
 import { Fragment, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import type { VoiceLine } from '@/api/generated';
 import { Badge } from '@/components/Badge';
@@ -50,8 +49,7 @@ export function Transcript({
   isSpeaking,
 }: TranscriptProps): ReactNode {
   const scrollView = useRef<ScrollView>(null);
-  const isMotionReduced = useReducedMotion();
-  const scrollToEnd = (): void => scrollView.current?.scrollToEnd({ animated: !isMotionReduced });
+  const scrollToEnd = (): void => scrollView.current?.scrollToEnd({ animated: false });
   // Only a new item scrolls. Opening an earlier translation changes the height too, and must not.
   const endKey = [exchanges.length, pending?.text, hint?.target, isThinking].join();
   const scrolledKey = useRef('');
