@@ -25,12 +25,9 @@ async function signInWithJourney(page: Page, options: AccountOptions, journeyFie
   return account;
 }
 
-function getVoiceTile(page: Page) {
-  return page.getByRole('button', { name: /^Voice Conversation/ });
-}
-
 async function openVoice(page: Page): Promise<void> {
-  await page.goto('/voice');
+  await openTab(page, 'Practice');
+  await press(page, /^Voice Conversation/);
 }
 
 async function startDinner(page: Page): Promise<void> {
@@ -67,7 +64,7 @@ test('a learner holds a two-turn conversation, which is recorded as a session', 
   await startDinner(page);
   await expect(getText(page, OPENING_ROMANIZATION)).toBeVisible();
   await press(page, 'Show translation');
-  await press(page, 'Show a hint');
+  await press(page, 'Hint');
   await expect(getText(page, 'You could say')).toBeVisible();
   await checkScreen(page, 'voice-hint');
 
@@ -153,7 +150,8 @@ test("acceptance 10: a partner's premium opens Voice Conversation until they unl
   const { invite } = await callApi('POST /link/invite', undefined, subscriber);
   await callApi('POST /link/join', { code: invite.code }, partner);
 
-  await openVoice(page);
+  await openTab(page, 'Practice');
+  await press(page, 'Voice Conversation: 30 min left today');
   await startDinner(page);
   await callApi('DELETE /link', undefined, subscriber);
 
@@ -163,6 +161,9 @@ test("acceptance 10: a partner's premium opens Voice Conversation until they unl
   await expect(getText(page, 'Part of Premium')).toBeVisible();
   await expect(getText(page, 'Choose a scene')).toBeHidden();
   await checkScreen(page, 'voice-locked');
+  await press(page, 'Back to Practice');
+  await press(page, /^Voice Conversation/);
+  await expect(page).toHaveURL(/\/paywall/);
 });
 
 test('acceptance 12: a denied microphone shows the settings notice', async ({ page }) => {

@@ -2,8 +2,10 @@ import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { findPhraseByTarget } from '@/storage/phraseQueries';
+import { useAccountStore } from '@/stores/accountStore';
 
 import { createFakeMicrophone } from '../fakePartnerServices';
+import { FREE_ENTITLEMENT, PREMIUM_ENTITLEMENT } from '../fakeServer';
 import { advanceTime, getStore, press, renderApp } from '../renderApp';
 
 const STATUS = {
@@ -42,6 +44,12 @@ function buildTurnMessage(line, turnFields = {}, messageFields = {}) {
 
 async function setForeground(isForeground) {
   await act(async () => focusManager.setFocused(isForeground));
+  await advanceTime(10);
+}
+
+async function changeEntitlement(server, entitlement) {
+  server.entitlement = entitlement;
+  await act(() => useAccountStore.getState().account.syncEngine.requestSync());
   await advanceTime(10);
 }
 
@@ -202,7 +210,7 @@ describe('a recording', () => {
 
   test('is started and sent by two taps in tap mode', async () => {
     const { countRecordings } = await startConversation();
-    await press('Switch to tap to talk');
+    await press('Tap mode');
 
     await press('Tap to talk');
     await advanceTime(1000);
@@ -283,6 +291,17 @@ describe('the connection', () => {
       { speaker: 'learner', text: HINT.target },
       { speaker: 'mother', text: REPLY.target },
     ]);
+  });
+
+  test('resumes when Premium is renewed', async () => {
+    const { server, acceptSocket } = await startConversation();
+    await changeEntitlement(server, FREE_ENTITLEMENT);
+    expect(screen.getByText('Part of Premium')).toBeVisible();
+
+    await changeEntitlement(server, PREMIUM_ENTITLEMENT);
+    await acceptSocket();
+
+    expect(screen.getByText('Your turn')).toBeVisible();
   });
 
   test('counts as lost when an answer never comes', async () => {

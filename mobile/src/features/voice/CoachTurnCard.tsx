@@ -13,7 +13,7 @@ import { SaveToLogButton } from '@/features/phrases/SaveToLogButton';
 
 import type { Exchange } from './conversationState';
 import { LineText } from './LineText';
-import { useCharacterName, type Character } from './useCharacterName';
+import { useCharacterNames, type Character } from './useCharacterNames';
 
 const CHARACTER_ICONS: Record<Character, IconName> = {
   partner: 'heart',
@@ -37,7 +37,7 @@ export function CoachTurnCard({
 }: CoachTurnCardProps): ReactNode {
   const { t } = useTranslation();
   const [isTranslated, setIsTranslated] = useState(false);
-  const characterName = useCharacterName(turn.character, journey);
+  const characterName = useCharacterNames(journey)[turn.character];
   const toggleTranslation = (): void => setIsTranslated(!isTranslated);
   return (
     <Card appearance={isSpeaking ? 'outline' : 'surface'} tone="partner" className="gap-2 p-3.5">

@@ -11,6 +11,7 @@ import { getDeviceRestriction, RESTRICTIONS_BY_CODE, type Restriction } from './
 import { RestrictionNotice } from './RestrictionViews';
 import type { Conversation } from './useConversation';
 import { useMicrophoneAccess } from './useMicrophoneAccess';
+import { useIsVoiceLocked } from './useVoiceStatus';
 
 interface ConversationDockProps extends PropsWithChildren {
   conversation: Conversation;
@@ -20,9 +21,9 @@ interface ConversationDockProps extends PropsWithChildren {
 
 function useRestriction({ state }: Conversation): Restriction | null {
   const deviceRestriction = getDeviceRestriction(useMicrophoneAccess().state, useIsOnline());
-  if (state.remainingSeconds === 0) {
-    return 'minutesUsed';
-  }
+  const isLocked = useIsVoiceLocked();
+  if (isLocked) return 'locked';
+  if (state.remainingSeconds === 0) return 'minutesUsed';
   return (state.closeCode && RESTRICTIONS_BY_CODE[state.closeCode]) ?? deviceRestriction;
 }
 

@@ -90,6 +90,7 @@ export function ConversationView({
       <Transcript
         state={state}
         journey={journey}
+        situationId={situationId}
         hint={isHintShown ? hint : null}
         isThinking={phase === 'thinking'}
         isSpeaking={isSpeaking}

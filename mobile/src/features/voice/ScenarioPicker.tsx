@@ -15,7 +15,7 @@ import type { Journey } from '@/domain/journeys';
 import { SITUATION_STYLES } from '@/features/lessons/situations';
 import { radii } from '@/theme/tokens';
 
-import { useCharacterName } from './useCharacterName';
+import { useCharacterNames } from './useCharacterNames';
 import { useMicrophoneAccess } from './useMicrophoneAccess';
 
 interface ScenarioCardProps {
@@ -27,10 +27,11 @@ interface ScenarioCardProps {
 function ScenarioCard({ scenario, journey, onPress }: ScenarioCardProps): ReactNode {
   const { t } = useTranslation();
   const title = t(`lessons.situations.${scenario.situationId}`);
-  const characterName = useCharacterName(scenario.characters[0] ?? 'partner', journey);
+  const characterNames = useCharacterNames(journey);
+  const cast = scenario.characters.map((character) => characterNames[character]).join(' · ');
   return (
     <PressableCard
-      label={`${title}, ${characterName}`}
+      label={`${title}, ${cast}`}
       onPress={onPress}
       className="flex-row items-center gap-3 p-3"
     >
@@ -38,7 +39,7 @@ function ScenarioCard({ scenario, journey, onPress }: ScenarioCardProps): ReactN
       <View className="flex-1">
         <Text variant="cardTitle">{title}</Text>
         <Text variant="small" color="muted">
-          {characterName}
+          {cast}
         </Text>
       </View>
       <Icon name="chevron-right" size={14} color="muted" />

@@ -3,7 +3,6 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { useAnnouncement } from '@/features/practice/frame/useAnnouncement';
 import { formatDuration } from '@/features/recordings/formatDuration';
@@ -15,11 +14,11 @@ import type { AudioClip } from '@/services/audioFiles';
 import { setDocument } from '@/storage/documents';
 
 import type { TurnFailure } from './conversationState';
+import { SideButton } from './SideButton';
 import { TalkButton } from './TalkButton';
 import { TurnProblem } from './TurnProblem';
 
 const TAP_MODE_KEY = 'voiceTapMode';
-const SIDE_BUTTON_SIZE = 52;
 
 export type Phase = 'connecting' | 'thinking' | 'speaking' | 'yourTurn';
 
@@ -105,13 +104,12 @@ export function TalkControls({
           {isBusy ? ' ' : getInstruction()}
         </Text>
       </View>
-      <View className="flex-row items-center justify-center gap-8">
-        <IconButton
+      <View className="flex-row items-center justify-center gap-3 pt-1">
+        <SideButton
           icon="lightbulb"
           label={t(isHintShown ? 'voice.hint.hide' : 'voice.hint.show')}
-          appearance={isHintShown ? 'fill' : 'tint'}
+          isActive={isHintShown}
           tone="premium"
-          size={SIDE_BUTTON_SIZE}
           isDisabled={isBusy || !hasHint}
           onPress={onToggleHint}
         />
@@ -123,21 +121,17 @@ export function TalkControls({
           onCancellingChange={setIsCancelling}
         />
         {progress ? (
-          <IconButton
+          <SideButton
             icon="xmark"
-            label={t('voice.talk.cancel')}
-            appearance="tint"
+            label={t('common.cancel')}
             tone="danger"
-            size={SIDE_BUTTON_SIZE}
             onPress={() => void capture.cancel()}
           />
         ) : (
-          <IconButton
-            icon="hand-pointer"
-            label={t(isTapMode ? 'voice.talk.useHold' : 'voice.talk.useTap')}
-            appearance={isTapMode ? 'fill' : 'tint'}
+          <SideButton
+            icon={isTapMode ? 'fingerprint' : 'hand-pointer'}
+            label={t(isTapMode ? 'voice.talk.holdMode' : 'voice.talk.tapMode')}
             tone="info"
-            size={SIDE_BUTTON_SIZE}
             onPress={() => setTapMode(!isTapMode)}
           />
         )}

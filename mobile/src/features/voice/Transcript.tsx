@@ -4,13 +4,16 @@ import { ScrollView, View } from 'react-native';
 
 import type { VoiceLine } from '@/api/generated';
 import { Badge } from '@/components/Badge';
+import { Icon } from '@/components/Icon';
 import { SlideIn } from '@/components/SlideIn';
 import type { Journey } from '@/domain/journeys';
 import { QuestionBubble } from '@/features/coach/Bubbles';
 import { TypingIndicator } from '@/features/coach/TypingIndicator';
+import type { SituationId } from '@/features/lessons/situations';
 
 import { CoachTurnCard } from './CoachTurnCard';
 import type { ConversationState, Exchange } from './conversationState';
+import { SceneIntro } from './SceneIntro';
 import { CorrectionCard, HintCard } from './Suggestions';
 
 function LearnerTurn({ exchange, journey }: { exchange: Exchange; journey: Journey }): ReactNode {
@@ -33,9 +36,25 @@ function LearnerTurn({ exchange, journey }: { exchange: Exchange; journey: Journ
   );
 }
 
+/** The utterance that awaits its answer: a microphone until `text` is known. */
+function PendingTurn({ text, language }: { text: string | null; language: string }): ReactNode {
+  return (
+    <View className="ps-7">
+      {text ? (
+        <QuestionBubble text={text} language={language} />
+      ) : (
+        <View className="self-end rounded-card rounded-ee-md bg-primary px-6 py-4">
+          <Icon name="microphone-lines" color="on-fill" />
+        </View>
+      )}
+    </View>
+  );
+}
+
 interface TranscriptProps {
   state: ConversationState;
   journey: Journey;
+  situationId: SituationId;
   hint: VoiceLine | null;
   isThinking: boolean;
   isSpeaking: boolean;
@@ -44,6 +63,7 @@ interface TranscriptProps {
 export function Transcript({
   state: { exchanges, pending },
   journey,
+  situationId,
   hint,
   isThinking,
   isSpeaking,
@@ -69,20 +89,19 @@ export function Transcript({
       onContentSizeChange={scrollToNewItem}
       onLayout={scrollToEnd}
     >
+      <SceneIntro situationId={situationId} />
       {exchanges.map((exchange, index) => {
         const isLatest = index === exchanges.length - 1;
         return (
           <Fragment key={index}>
             <LearnerTurn exchange={exchange} journey={journey} />
             <SlideIn distance={16}>
-              <View className="pe-7">
-                <CoachTurnCard
-                  exchange={exchange}
-                  journey={journey}
-                  isLatest={isLatest}
-                  isSpeaking={isLatest && isSpeaking}
-                />
-              </View>
+              <CoachTurnCard
+                exchange={exchange}
+                journey={journey}
+                isLatest={isLatest}
+                isSpeaking={isLatest && isSpeaking}
+              />
             </SlideIn>
           </Fragment>
         );
@@ -92,11 +111,7 @@ export function Transcript({
           <HintCard hint={hint} journey={journey} />
         </View>
       )}
-      {pending && (
-        <View className="ps-7">
-          <QuestionBubble text={pending.text ?? '…'} language={journey.targetLang} />
-        </View>
-      )}
+      {pending && <PendingTurn text={pending.text} language={journey.targetLang} />}
       {isThinking && <TypingIndicator />}
     </ScrollView>
   );

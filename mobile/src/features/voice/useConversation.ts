@@ -15,6 +15,7 @@ import {
   reduceConversation,
   type ConversationState,
 } from './conversationState';
+import { useIsVoiceLocked } from './useVoiceStatus';
 import { openVoiceSocket, type VoiceSocket } from './voiceSocket';
 
 /** Longer than the server's timeouts for one turn, so only a dead connection reaches it. */
@@ -32,7 +33,10 @@ interface ConversationOptions {
   isEnded: boolean;
 }
 
-/** Holds a socket while the app is online and in the foreground, and resumes on each return. */
+/**
+ * Holds a socket while the app is online, in the foreground and on a plan with voice.
+ * Each new socket resumes the conversation.
+ */
 export function useConversation({
   journeyId,
   situationId,
@@ -42,6 +46,7 @@ export function useConversation({
   const account = useAccount();
   const isOnline = useIsOnline();
   const isForeground = useIsForeground();
+  const isLocked = useIsVoiceLocked();
   const [state, dispatch] = useReducer(reduceConversation, INITIAL_STATE);
   const [reconnectCount, setReconnectCount] = useState(0);
   const socketRef = useRef<VoiceSocket | null>(null);
@@ -52,7 +57,7 @@ export function useConversation({
     return openVoiceSocket(services, account, startMessage, dispatch);
   });
 
-  const shouldConnect = isOnline && isForeground && !isEnded && !isSceneOver(state);
+  const shouldConnect = isOnline && isForeground && !isLocked && !isEnded && !isSceneOver(state);
   useEffect(() => {
     if (!shouldConnect) return;
     const socket = openSocket();

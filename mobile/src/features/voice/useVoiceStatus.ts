@@ -24,8 +24,13 @@ export interface VoiceAvailability {
   query: QueryState<VoiceStatus>;
 }
 
+export function useIsVoiceLocked(): boolean {
+  return !useAccountState().entitlement.limits.practiceModes.includes('voice');
+}
+
 export function useVoiceStatus({ id, targetLang }: Journey): VoiceAvailability {
-  const { practiceModes, voiceSecondsPerDay } = useAccountState().entitlement.limits;
+  const { voiceSecondsPerDay } = useAccountState().entitlement.limits;
+  const isLocked = useIsVoiceLocked();
   const isReadOnly = useIsJourneyReadOnly(id);
   const deviceRestriction = getDeviceRestriction(useMicrophoneAccess().state, useIsOnline());
   // The allowance is part of the key, so that an upgrade never shows the free plan's 0 seconds.
@@ -40,7 +45,7 @@ export function useVoiceStatus({ id, targetLang }: Journey): VoiceAvailability {
   }, [isFocused, refetch]);
 
   function getRestriction(): Restriction | null {
-    if (!practiceModes.includes('voice')) return 'locked';
+    if (isLocked) return 'locked';
     if (isReadOnly) return 'readOnly';
     return deviceRestriction ?? (status ? getServerRestriction(status) : null);
   }
