@@ -1,3 +1,5 @@
+import { readdirSync, readFileSync } from 'node:fs';
+
 import type { Page } from '@playwright/test';
 
 import {
@@ -13,6 +15,8 @@ import {
   test,
   type AccountOptions,
 } from './support/fixtures';
+
+const LOCALE_DIRECTORY = 'mobile/src/i18n/locales';
 
 async function openCoach(page: Page, options?: AccountOptions, journey?: Record<string, unknown>) {
   const account = await createAccount(options);
@@ -140,4 +144,24 @@ test('a card can be sent to the partner for a check', async ({ page }) => {
   await page.getByRole('dialog').getByRole('button', { name: 'Send' }).click();
 
   await expect(getText(page, /^Sent to Yuki/)).toBeVisible();
+});
+
+test("the phrasebook coach understands the chips' questions in every interface language", async () => {
+  const locales = readdirSync(LOCALE_DIRECTORY, { withFileTypes: true })
+    .filter((entry) => entry.isDirectory())
+    .map(({ name }) => name);
+  for (const uiLocale of locales) {
+    const messages = readFileSync(`${LOCALE_DIRECTORY}/${uiLocale}/coach.json`, 'utf8');
+    const { templates, welcome } = JSON.parse(messages);
+    const account = await createAccount({ uiLocale });
+    const journeyId = await createJourney(account, { targetLang: 'sv' });
+
+    const kinds = [];
+    for (const template of [templates.howToSay, templates.isPolite]) {
+      const text = template.replace('{{phrase}}', welcome.starterPhrase);
+      kinds.push((await callApi('POST /coach', { journeyId, text }, account)).exchange.reply.kind);
+    }
+
+    expect.soft(kinds, uiLocale).toEqual(['card', 'politeness']);
+  }
 });

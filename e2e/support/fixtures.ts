@@ -45,6 +45,7 @@ export const test = base.extend<Fixtures>({
 export interface AccountOptions {
   email?: string;
   displayName?: string;
+  uiLocale?: string;
   hasDemoHistory?: boolean;
   hasDemoPartner?: boolean;
   isPremium?: boolean;

@@ -121,8 +121,8 @@ export function useQuestionActions(journeyId: string): QuestionActions {
       const body = { messageId: id, journeyId, text };
       try {
         const { data } = await askCoach({ client: apiClient, body, timeout: ASK_TIMEOUT_MS });
-        await setDocument(store, COACH_STATUS_KEY, data.status);
         await update((thread) => addExchanges(thread, [data.exchange]));
+        await setDocument(store, COACH_STATUS_KEY, data.status);
       } catch (error) {
         await update((thread) => markQuestionFailed(thread, id, getErrorCode(error)));
         void queryClient.invalidateQueries({ queryKey: [COACH_STATUS_KEY] });
