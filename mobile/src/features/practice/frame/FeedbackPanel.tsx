@@ -65,7 +65,7 @@ export function FeedbackPanel({
         className={`shrink gap-3 rounded-t-banner px-4 pt-4 ${isCorrect ? 'bg-primary-tint' : 'bg-danger-tint'}`}
         style={{ paddingBottom: insets.bottom + 16 }}
       >
-        <ScrollView contentContainerClassName="flex-row gap-3">
+        <ScrollView style={{ flexGrow: 0 }} contentContainerClassName="flex-row gap-3">
           <View
             className={`h-11 w-11 items-center justify-center rounded-full ${isCorrect ? 'bg-primary' : 'bg-danger'}`}
           >

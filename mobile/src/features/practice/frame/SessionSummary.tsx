@@ -13,9 +13,8 @@ import type { PhraseLanguages } from '@/features/phrases/PhraseContent';
 import { PhraseRow } from '@/features/phrases/PhraseRow';
 import { usePhrase } from '@/features/phrases/queries';
 import { ReviewStatus } from '@/features/phrases/ReviewStatus';
+import { useJourneyStats } from '@/features/progress/queries';
 import { useFormat } from '@/i18n/useFormat';
-import { useLocalQuery } from '@/providers/queries';
-import { getJourneyStats } from '@/storage/progress';
 
 import { listMissedPhrases, type GamePhrase } from '../session/sessionAnswers';
 import type { Session } from '../session/usePracticeSession';
@@ -34,12 +33,28 @@ function getTitleKey(accuracy: number): 'perfect' | 'good' | 'effort' {
   return accuracy >= GOOD_ACCURACY ? 'good' : 'effort';
 }
 
-/** Zero without a journey, and while it is being read. */
-function useStreak(journeyId: string | null): number {
-  const { data } = useLocalQuery(['streak', journeyId], ['sessions'], async (reader) =>
-    journeyId === null ? 0 : (await getJourneyStats(reader, journeyId)).streak,
+function JourneyFigures({ journeyId, xp }: { journeyId: string; xp: number }): ReactNode {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormat();
+  const streak = useJourneyStats(journeyId).data?.streak ?? 0;
+  return (
+    <>
+      <StatTile
+        icon="bolt"
+        tone="premium"
+        label={t('practice.summary.xp')}
+        value={xp}
+        formatValue={(value) => `+${formatNumber(value)}`}
+      />
+      <StatTile
+        icon="fire"
+        tone="streak"
+        label={t('practice.summary.streak')}
+        value={streak}
+        formatValue={formatNumber}
+      />
+    </>
   );
-  return data ?? 0;
 }
 
 interface MissedPhraseProps {
@@ -74,9 +89,8 @@ export function SessionSummary({
   children,
 }: SessionSummaryProps): ReactNode {
   const { t } = useTranslation();
-  const { formatNumber, formatPercent } = useFormat();
+  const { formatPercent } = useFormat();
   const { answers, correctCount, journeyId, xp } = session;
-  const streak = useStreak(journeyId);
   const accuracy = answers.length > 0 ? correctCount / answers.length : 0;
   const missedPhrases = listMissedPhrases(answers);
   const shownTitle = title ?? t(`practice.summary.${getTitleKey(accuracy)}`);
@@ -114,24 +128,7 @@ export function SessionSummary({
           value={Math.round(accuracy * 100)}
           formatValue={(percent) => formatPercent(percent / 100)}
         />
-        {journeyId !== null && (
-          <>
-            <StatTile
-              icon="bolt"
-              tone="premium"
-              label={t('practice.summary.xp')}
-              value={xp}
-              formatValue={(value) => `+${formatNumber(value)}`}
-            />
-            <StatTile
-              icon="fire"
-              tone="streak"
-              label={t('practice.summary.streak')}
-              value={streak}
-              formatValue={formatNumber}
-            />
-          </>
-        )}
+        {journeyId !== null && <JourneyFigures journeyId={journeyId} xp={xp} />}
       </View>
       <View className="mb-auto gap-3">
         {children}

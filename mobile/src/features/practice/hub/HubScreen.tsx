@@ -1,7 +1,9 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { IconButton } from '@/components/IconButton';
 import { MascotPrompt } from '@/components/MascotPrompt';
 import { QueryContent } from '@/components/QueryContent';
 import { Screen } from '@/components/Screen';
@@ -19,8 +21,18 @@ import { VoiceTile } from './VoiceTile';
 function Hub({ journey }: { journey: Journey }): ReactNode {
   const { t } = useTranslation();
   const query = useHubFigures(journey.id);
+  const header = (
+    <ScreenHeader title={t('tabs.practice')}>
+      <IconButton
+        icon="chart-simple"
+        label={t('progress.title')}
+        appearance="surface"
+        onPress={() => router.navigate('/progress')}
+      />
+    </ScreenHeader>
+  );
   return (
-    <Screen header={<ScreenHeader title={t('tabs.practice')} />}>
+    <Screen header={header}>
       <QueryContent query={query} skeletonHeights={[96, 132, 132, 132]}>
         {(figures) => (
           <>

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -17,7 +17,7 @@ import { GameFrame } from '../frame/GameFrame';
 import { playHaptic } from '../frame/haptics';
 import { SessionSummary } from '../frame/SessionSummary';
 import { useAnnouncement } from '../frame/useAnnouncement';
-import type { GameProps } from '../rounds';
+import type { GameProps, Round } from '../rounds';
 import { usePracticeSession } from '../session/usePracticeSession';
 import { PuzzleBoard } from './PuzzleBoard';
 import { PuzzleKeyboard } from './PuzzleKeyboard';
@@ -30,7 +30,7 @@ interface PuzzleWord {
   keyRows: string[][];
 }
 
-function buildWords({ phrases, candidates }: GameProps['round']): PuzzleWord[] {
+function buildWords({ phrases, candidates }: Round): PuzzleWord[] {
   const otherTargets = candidates.map(({ target }) => target);
   return phrases.flatMap((phrase) => {
     const targetTiles = getPuzzleTiles(phrase.target);
@@ -62,7 +62,7 @@ function Hint({ meaning, language }: { meaning: string; language: string }): Rea
 export function PuzzleGame({ journey, round }: GameProps): ReactNode {
   const { t } = useTranslation();
   const session = usePracticeSession({ journeyId: journey.id, mode: 'puzzle' });
-  const words = useMemo(() => buildWords(round), [round]);
+  const [words] = useState(() => buildWords(round));
   const [wordIndex, setWordIndex] = useState(0);
   const [guesses, setGuesses] = useState<string[][]>([]);
   const [draft, setDraft] = useState<string[]>([]);
