@@ -77,6 +77,13 @@ async function enterGuess(page: Page, word: string): Promise<void> {
   await press(page, 'Check');
 }
 
+function setVisibility(page: Page, state: DocumentVisibilityState): Promise<void> {
+  return page.evaluate((value) => {
+    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, state);
+}
+
 function syncAccount(account: TestAccount, operations: object[] = []) {
   return callApi('POST /sync', { deviceId: randomUUID(), cursor: 0, operations }, account);
 }
@@ -178,7 +185,7 @@ test('Meaning Match is played to its summary, and the Hub shows its accuracy', a
   await expect(getText(page, 'Question 1 of 4')).toBeVisible();
   await checkScreen(page, 'match-question');
 
-  for (const index of PHRASES.keys()) {
+  for (let index = 0; index < PHRASES.length; index += 1) {
     await answerCorrectly(page);
     if (index === 1) await checkScreen(page, 'match-feedback');
     await press(page, 'Continue');
@@ -216,7 +223,7 @@ test('Daily Practice is played to its summary and earns the bonus', async ({ pag
   await openHub(page);
   await press(page, 'Daily Practice: 4 phrases · +20 XP');
 
-  for (const _phrase of PHRASES) {
+  for (let index = 0; index < PHRASES.length; index += 1) {
     await answerCorrectly(page);
     await press(page, 'Continue');
   }
@@ -237,9 +244,6 @@ test('a Speed Round ends after 60 seconds with a personal best', async ({ page }
   const shownTarget = await page.getByRole('heading').innerText();
   await press(page, PHRASES.find(({ target }) => target === shownTarget)!.meaning);
   await checkScreen(page, 'speed-question');
-  await press(page, 'Pause');
-  await checkScreen(page, 'speed-paused');
-  await press(page, 'Resume');
 
   await page.clock.fastForward(60_000);
 
@@ -248,6 +252,22 @@ test('a Speed Round ends after 60 seconds with a personal best', async ({ page }
   await press(page, 'Back to Practice');
   await expect(getButton(page, 'Speed Round: Best: 1 in 60 s')).toBeVisible();
   await checkScreen(page, 'hub-premium');
+});
+
+test('a Speed Round loses no time in the background', async ({ page }) => {
+  await page.clock.install();
+  await openHub(page, { isPremium: true });
+  await press(page, /^Speed Round/);
+  await press(page, 'Start');
+
+  await setVisibility(page, 'hidden');
+  await page.clock.fastForward(120_000);
+  await setVisibility(page, 'visible');
+
+  await expect(getText(page, 'Paused')).toBeVisible();
+  await checkScreen(page, 'speed-paused');
+  await press(page, 'Resume');
+  await expect(page.getByRole('timer')).toHaveText(/^[3-6]\d seconds left$/);
 });
 
 test('a Japanese Word Puzzle is solved on its own keyboard', async ({ page }) => {

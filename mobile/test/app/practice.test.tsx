@@ -71,9 +71,9 @@ function findShownMeaning() {
 }
 
 async function stayInBackground(milliseconds) {
-  act(() => focusManager.setFocused(false));
+  await act(async () => focusManager.setFocused(false));
   await advanceTime(milliseconds);
-  act(() => focusManager.setFocused(true));
+  await act(async () => focusManager.setFocused(true));
 }
 
 async function reviewFirstPhrase({ store, journeyId }) {
