@@ -1,6 +1,5 @@
 import { Fragment, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { Lesson } from '@/api/generated';
 import { Button } from '@/components/Button';
@@ -8,6 +7,7 @@ import { Text } from '@/components/Text';
 import type { PhraseLanguages } from '@/features/phrases/PhraseContent';
 import { DoubleTapGuard } from '@/features/practice/frame/DoubleTapGuard';
 import { FeedbackPanel } from '@/features/practice/frame/FeedbackPanel';
+import { FooterCaption } from '@/features/practice/frame/FooterCaption';
 import { GameFrame } from '@/features/practice/frame/GameFrame';
 import { useAnnouncement } from '@/features/practice/frame/useAnnouncement';
 import { ChoiceList } from '@/features/practice/quiz/ChoiceList';
@@ -50,19 +50,11 @@ function ReplyStep({
       onContinue={onContinue}
     />
   );
-  const footer = (
-    // As tall as Continue, so that a double tap on that button cannot reach a choice.
-    <View className="min-h-[52px] justify-center">
-      <Text variant="label" color="muted" isCentered>
-        {position}
-      </Text>
-    </View>
-  );
   return (
     <GameFrame
       progress={(exchangeIndex + (chosenId ? 1 : 0)) / exchanges.length}
       isLeaveGuarded={false}
-      footer={footer}
+      footer={<FooterCaption text={position} />}
       feedback={feedback}
       contentKey={exchangeIndex}
     >
