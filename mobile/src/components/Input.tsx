@@ -54,7 +54,7 @@ export function Input({
         className="min-h-12 min-w-0 flex-1 px-3.5 py-3"
         style={[
           fontStyle,
-          { color: colors.ink, textAlign: getLanguage(languageTag).isRtl ? 'right' : 'auto' },
+          { color: colors.ink, textAlign: getLanguage(languageTag).isRtl ? 'right' : undefined },
           inputProps.multiline && { lineHeight },
           style,
         ]}
