@@ -3,7 +3,7 @@ import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-import { en } from './locales/en';
+import en from './locales/en.json';
 import type { UiLocale } from './uiLocales';
 
 declare module 'i18next' {
