@@ -96,7 +96,7 @@ export async function getPhraseCounts(reader: Reader, journeyId: string): Promis
 }
 
 /** Phrases that are due now, the longest overdue first. */
-export function listDuePhrases(
+function listDuePhrases(
   reader: Reader,
   journeyId: string,
   limit: number,
