@@ -15,7 +15,7 @@ import type { MailboxName } from '../mailbox/mailboxSync';
 import { openChallenge, openItem } from '../routes';
 import { DeliveryBadge, getDeliveryStatus } from './DeliveryBadge';
 import { SaveItemButton } from './SaveItemButton';
-import { useItemText } from './useItemText';
+import { MESSAGE_TEXT_STYLE, useItemText } from './useItemText';
 
 /** The one thing to do with a received item without opening it. */
 export function QuickAction({ item }: { item: Item }): ReactNode {
@@ -86,6 +86,7 @@ export function ItemCard({ item, mailbox }: { item: Item; mailbox: MailboxName }
             <Text
               variant={isNewWord ? 'phrase' : 'cardTitle'}
               language={titleLanguage}
+              style={MESSAGE_TEXT_STYLE}
               numberOfLines={2}
             >
               {title}

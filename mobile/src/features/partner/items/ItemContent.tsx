@@ -16,7 +16,7 @@ import { radii } from '@/theme/tokens';
 import { ITEM_TYPE_STYLES } from '../itemTypes';
 import { getPronunciationId } from './receivedPhrases';
 import { useItemLanguages } from './useItemLanguages';
-import { useItemText } from './useItemText';
+import { MESSAGE_TEXT_STYLE, useItemText } from './useItemText';
 
 const MAX_HEADLINE_LENGTH = 80;
 
@@ -63,6 +63,7 @@ function MessageCard({ item, mailbox }: ItemDetail): ReactNode {
         <Text
           variant={isHeadline ? 'phrase' : 'cardTitle'}
           isCentered={isHeadline}
+          style={MESSAGE_TEXT_STYLE}
           selectable
           className={isHeadline ? 'py-4' : ''}
         >

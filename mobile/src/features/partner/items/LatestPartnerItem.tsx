@@ -10,7 +10,7 @@ import { Avatar } from '../Avatar';
 import { useCachedMailbox } from '../mailbox/queries';
 import { openItem } from '../routes';
 import { QuickAction } from './ItemCard';
-import { useItemText } from './useItemText';
+import { MESSAGE_TEXT_STYLE, useItemText } from './useItemText';
 
 function HomeItemCard({ item }: { item: Item }): ReactNode {
   const { t } = useTranslation();
@@ -27,7 +27,12 @@ function HomeItemCard({ item }: { item: Item }): ReactNode {
           <Text variant="caption" color="partner-text" className="uppercase">
             {t(`partner.from.${item.type}`, { name: senderName })}
           </Text>
-          <Text variant="cardTitle" language={titleLanguage} numberOfLines={2}>
+          <Text
+            variant="cardTitle"
+            language={titleLanguage}
+            style={MESSAGE_TEXT_STYLE}
+            numberOfLines={2}
+          >
             {title}
           </Text>
         </View>

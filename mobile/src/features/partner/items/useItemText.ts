@@ -8,6 +8,9 @@ import { getToday } from '@/storage/localStore';
 
 const DAY_FORMAT = { month: 'short', day: 'numeric' } as const;
 
+/** A partner writes in any language, so their text sets its own direction. */
+export const MESSAGE_TEXT_STYLE = { writingDirection: 'auto' } as const;
+
 interface ItemText {
   senderName: string;
   /** The item in one line, in `titleLanguage` if that is set. */
