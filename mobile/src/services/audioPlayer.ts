@@ -16,7 +16,9 @@ async function playFile(uri: string, rate: number, signal: AbortSignal): Promise
   if (signal.aborted) {
     return;
   }
-  const player = createAudioPlayer(uri);
+  // By default iOS deactivates the audio session 100 ms after a player stops, which would cut off
+  // the recording or speech that stopped it.
+  const player = createAudioPlayer(uri, { keepAudioSessionActive: true });
   try {
     await new Promise<void>((resolve, reject) => {
       signal.addEventListener('abort', () => resolve());

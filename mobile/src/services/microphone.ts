@@ -87,7 +87,11 @@ async function hasMicrophone(): Promise<boolean> {
 
 export const deviceMicrophone: Microphone = {
   isPresent: hasMicrophone,
-  getPermission: async () => (await getRecordingPermissionsAsync()).status,
+  async getPermission() {
+    const { status, canAskAgain } = await getRecordingPermissionsAsync();
+    // Android reports an expired "Only this time" grant as denied, although it prompts again.
+    return status === 'denied' && canAskAgain ? 'undetermined' : status;
+  },
   requestPermission: async () => (await requestRecordingPermissionsAsync()).status,
   openSettings: () => Linking.openSettings(),
   async startRecording() {
@@ -105,7 +109,8 @@ export const deviceMicrophone: Microphone = {
         const decibels = recorder.getStatus().metering ?? SILENCE_DECIBELS;
         return Math.min(1, Math.max(0, 1 - decibels / SILENCE_DECIBELS));
       },
-      isInterrupted: () => !recorder.getStatus().isRecording,
+      // On iOS, getStatus() misses a recording that a change of the audio mode has stopped.
+      isInterrupted: () => !recorder.isRecording,
       stop: () => stopRecorder(recorder),
     };
   },

@@ -13,13 +13,21 @@ export interface Speech {
 /** iOS lists novelty and robotic voices too, under these identifier prefixes. */
 const UNNATURAL_VOICE = /^com\.apple\.(speech\.synthesis|eloquence)/;
 
+/** Identifies the latest `speak` or `stop`, which cancels a `speak` that has not started yet. */
+let latestCallId = 0;
+
 export const deviceSpeech: Speech = {
   async speak(text, languageTag, rate) {
+    const callId = ++latestCallId;
+    // Android starts its speech engine on the first call, which can take seconds.
     const voices = await ExpoSpeech.getAvailableVoicesAsync();
     const naturalVoices = voices.filter(({ identifier }) => !UNNATURAL_VOICE.test(identifier));
     const voice = findVoice(naturalVoices, languageTag);
     if (!voice) {
       return 'no_voice';
+    }
+    if (callId !== latestCallId) {
+      return 'ended';
     }
     // Recording mode would route playback to the earpiece on iOS.
     await setAudioModeAsync({ playsInSilentMode: true, allowsRecording: false });
@@ -36,5 +44,8 @@ export const deviceSpeech: Speech = {
       });
     });
   },
-  stop: () => ExpoSpeech.stop(),
+  stop() {
+    latestCallId += 1;
+    return ExpoSpeech.stop();
+  },
 };
