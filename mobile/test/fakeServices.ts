@@ -53,7 +53,11 @@ export function createFakeServices() {
     createSocket: jest.fn(createFakeSocket),
     createUuid: randomUUID,
     databaseFiles: createSqlJsFiles(),
-    files: { pickFile: jest.fn(async () => null), shareFile: jest.fn(async () => undefined) },
+    files: {
+      pickFile: jest.fn(async () => null),
+      shareFile: jest.fn(async () => undefined),
+      deleteTemporaryFiles: jest.fn(async () => undefined),
+    },
     DateTimePicker: FakeDateTimePicker,
     microphone: createFakeMicrophone(),
     network: createFakeNetwork(),

@@ -17,4 +17,6 @@ export const browserFiles: Files = {
     link.click();
     URL.revokeObjectURL(link.href);
   },
+  // The browser makes no copies.
+  deleteTemporaryFiles: async () => undefined,
 };

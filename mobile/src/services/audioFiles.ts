@@ -1,5 +1,7 @@
 import { randomUUID } from 'expo-crypto';
-import { File, Paths } from 'expo-file-system';
+import type { File } from 'expo-file-system';
+
+import { createTemporaryFile } from './temporaryFiles';
 
 /** Encoded audio. Clips are at most 30 seconds long, so they are passed around in memory. */
 export interface AudioClip {
@@ -19,13 +21,15 @@ export async function withTemporaryFile<Result>(
   clip: AudioClip,
   action: (file: File) => Promise<Result>,
 ): Promise<Result> {
-  const file = new File(Paths.cache, `${randomUUID()}.${clip.format}`);
-  file.create();
+  const file = createTemporaryFile(`${randomUUID()}.${clip.format}`);
   try {
     file.write(clip.bytes);
     return await action(file);
   } finally {
-    file.delete();
+    // A sign-out during `action` has already deleted it.
+    if (file.exists) {
+      file.delete();
+    }
   }
 }
 

@@ -1,6 +1,8 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+
+import { createTemporaryFile, deleteTemporaryFiles } from './temporaryFiles';
 
 export interface PickedFile {
   name: string;
@@ -20,6 +22,8 @@ export interface Files {
   pickFile(): Promise<PickedFile | null>;
   /** Opens the share sheet, from which the file can be saved or sent. */
   shareFile(file: TextFile): Promise<void>;
+  /** Deletes the copies that picking, sharing and recording leave on the device. */
+  deleteTemporaryFiles(): Promise<void>;
 }
 
 export const deviceFiles: Files = {
@@ -31,9 +35,10 @@ export const deviceFiles: Files = {
     return { name: asset.name, byteCount: file.size, readBytes: () => file.bytes() };
   },
   async shareFile({ name, mimeType, text }) {
-    const file = new File(Paths.cache, name);
-    file.create({ overwrite: true });
+    // The file stays, because on Android the receiving app may read it after the sheet closes.
+    const file = createTemporaryFile(name);
     file.write(text);
     await shareAsync(file.uri, { mimeType });
   },
+  deleteTemporaryFiles,
 };

@@ -3,6 +3,8 @@ import { shareAsync } from 'expo-sharing';
 import { Share, type View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
+import { createTemporaryFile } from './temporaryFiles';
+
 export interface Sharing {
   copyText(text: string): Promise<void>;
   shareText(text: string): Promise<void>;
@@ -19,7 +21,9 @@ export const deviceSharing: Sharing = {
     await Share.share({ message });
   },
   async shareImage(view) {
-    const uri = await captureRef(view, { format: 'png' });
-    await shareAsync(uri, { mimeType: 'image/png', UTI: 'public.png' });
+    const base64 = await captureRef(view, { format: 'png', result: 'base64' });
+    const file = createTemporaryFile('Pairakeet.png');
+    file.write(base64, { encoding: 'base64' });
+    await shareAsync(file.uri, { mimeType: 'image/png', UTI: 'public.png' });
   },
 };

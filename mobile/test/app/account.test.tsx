@@ -113,3 +113,12 @@ test('an unknown link leads back to Home', async () => {
 
   expect(screen).toHavePathname('/');
 });
+
+test('closing an account deletes the temporary files', async () => {
+  const { server, services, journeyId } = await renderApp({ url: '/log' });
+  refuseToken(server, 'account_deleted');
+
+  await addPhraseAndSync(journeyId);
+
+  expect(services.files.deleteTemporaryFiles).toHaveBeenCalledTimes(1);
+});

@@ -99,6 +99,7 @@ export async function closeAccount(
   }
   useAccountStore.setState({ account: null });
   services.push.cancelReminders().catch(services.reportError);
+  services.files.deleteTemporaryFiles().catch(services.reportError);
   await account.syncEngine.stop();
   account.queryClient.clear();
   await services.secureStorage.remove(CREDENTIALS_KEY);
