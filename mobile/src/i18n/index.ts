@@ -3,12 +3,12 @@ import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-import en from './locales/en.json';
+import { CATALOG_LOADERS, type Messages } from './catalogs';
 import type { UiLocale } from './uiLocales';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof en };
+    resources: { translation: Messages };
   }
 }
 
@@ -17,12 +17,15 @@ export const i18n = createInstance();
 void i18n.use(initReactI18next).init({
   lng: 'en',
   fallbackLng: 'en',
-  resources: { en: { translation: en } },
+  resources: { en: { translation: CATALOG_LOADERS.en() } },
   initAsync: false,
   // React Native renders text, never markup.
   interpolation: { escapeValue: false },
 });
 
 export function applyLocale(locale: UiLocale): void {
+  if (!i18n.hasResourceBundle(locale, 'translation')) {
+    i18n.addResourceBundle(locale, 'translation', CATALOG_LOADERS[locale]());
+  }
   void i18n.changeLanguage(locale);
 }
