@@ -1,8 +1,8 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { HttpRefusal } from '@test/fakeServer';
 import { createFakeServices } from '@test/fakeServices';
-import { press, renderApp, typeText } from '@test/renderApp';
+import { advanceTime, press, renderApp, typeText } from '@test/renderApp';
 
 test('a new user is asked for their name after signing in', async () => {
   await renderApp({ isSignedIn: false, user: { displayName: null } });
@@ -80,3 +80,27 @@ function createPendingSignIn() {
   });
   return secureStorage;
 }
+
+test('a user can sign out during onboarding', async () => {
+  await renderApp({ journey: null });
+
+  await press('Sign out');
+  await advanceTime(1000);
+  fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
+
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+});
+
+test('a user can sign out while the first sync fails', async () => {
+  const refuse = () => {
+    throw new HttpRefusal(503, 'unexpected');
+  };
+  await renderApp({ isSignedIn: false, handlers: { 'POST /sync': refuse } });
+  await press('Sign in');
+
+  await press('Sign out');
+  await advanceTime(1000);
+  fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
+
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+});

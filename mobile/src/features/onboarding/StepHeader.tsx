@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { MascotPrompt } from '@/components/MascotPrompt';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
+import { SignOutButton } from '@/features/settings/SignOutButton';
 
 const STEP_COUNT = 2;
 
@@ -16,12 +17,17 @@ interface StepHeaderProps {
 export function StepHeader({ stepNumber, question }: StepHeaderProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <View className="gap-4 pt-5">
-      <ProgressBar
-        ratio={stepNumber / (STEP_COUNT + 1)}
-        height={14}
-        label={t('onboarding.step', { number: stepNumber, total: STEP_COUNT })}
-      />
+    <View className="gap-2 pt-1">
+      <View className="flex-row items-center gap-4">
+        <View className="flex-1">
+          <ProgressBar
+            ratio={stepNumber / (STEP_COUNT + 1)}
+            height={14}
+            label={t('onboarding.step', { number: stepNumber, total: STEP_COUNT })}
+          />
+        </View>
+        <SignOutButton />
+      </View>
       <MascotPrompt>
         <Text role="heading" variant="cardTitle">
           {question}

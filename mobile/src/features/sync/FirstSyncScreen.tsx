@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
+import { SignOutButton } from '@/features/settings/SignOutButton';
 import { useAccount } from '@/providers/accountContext';
 import { useIsOnline } from '@/stores/networkStore';
 
@@ -15,7 +16,7 @@ export function FirstSyncScreen(): ReactNode {
   const { state } = useSyncStatus();
   const isOnline = useIsOnline();
   return (
-    <Screen>
+    <Screen footer={<SignOutButton />}>
       {isOnline && state !== 'offline' ? (
         <EmptyState pose="together" message={t('sync.firstSync')} />
       ) : (

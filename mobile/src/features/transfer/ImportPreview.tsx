@@ -7,6 +7,7 @@ import { QueryContent } from '@/components/QueryContent';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SectionHeader } from '@/components/SectionHeader';
+import { useBackButton } from '@/components/useBackButton';
 import type { Journey } from '@/domain/journeys';
 import { type PhraseText, REQUIRED_PHRASE_FIELDS } from '@/domain/phrases';
 import { extractPhrases } from '@/domain/phraseTable';
@@ -41,6 +42,7 @@ export function ImportPreview({
   onBack,
 }: ImportPreviewProps): ReactNode {
   const { t } = useTranslation();
+  useBackButton(onBack);
   const getFieldLabel = useFieldLabel(journey);
   const isReadOnly = useIsJourneyReadOnly(journey.id);
   const [table, setTable] = useState(source.table);
