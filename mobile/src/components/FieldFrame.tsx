@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface FieldFrameProps {
   label: string;
@@ -17,12 +18,13 @@ export function FieldFrame({
   error,
   children,
 }: PropsWithChildren<FieldFrameProps>): ReactNode {
+  useAnnouncement(error ? `${label}: ${error}` : null);
   return (
     <View className="gap-1.5">
       <Text variant="label">{label}</Text>
       {children}
       {error && (
-        <Text role="alert" aria-live="polite" variant="small" color="danger-text">
+        <Text role="alert" variant="small" color="danger-text">
           {error}
         </Text>
       )}

@@ -6,6 +6,7 @@ import { useTheme } from '@/theme/useTheme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 interface NoticeProps extends PropsWithChildren {
   tone?: Tone;
@@ -26,6 +27,8 @@ export function Notice({
   children,
 }: NoticeProps): ReactNode {
   const { colors } = useTheme();
+  // Neither VoiceOver nor TalkBack announces the `alert` role by itself.
+  useAnnouncement(tone === 'danger' ? message : null);
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}

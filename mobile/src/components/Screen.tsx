@@ -33,12 +33,7 @@ export function Screen({ header, footer, layout = 'scroll', children }: ScreenPr
   const footerView = footer && <View className="gap-3 px-4 pb-4 pt-2">{footer}</View>;
   return (
     <View className="flex-1 bg-page" style={{ paddingTop: insets.top, paddingBottom }}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        enabled={layout === 'fixed'}
-        automaticOffset
-        style={{ flex: 1 }}
-      >
+      <KeyboardAvoidingView behavior="padding" enabled={layout === 'fixed'} style={{ flex: 1 }}>
         {header}
         {layout === 'scroll' && <ScrollView {...scrollProps} />}
         {layout === 'form' && (

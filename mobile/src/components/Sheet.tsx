@@ -1,6 +1,6 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { Keyboard, Modal, Pressable, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -28,6 +28,12 @@ export function Sheet({
 }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  // The screen's keyboard would cover the sheet, or come back when the sheet closes.
+  useEffect(() => {
+    if (isOpen) {
+      Keyboard.dismiss();
+    }
+  }, [isOpen]);
   if (!isOpen) {
     return null;
   }
@@ -53,6 +59,7 @@ export function Sheet({
         >
           <SlideIn distance={240} style={{ ...sizeStyle, marginTop: insets.top + 24 }}>
             <View
+              onAccessibilityEscape={onClose}
               className="rounded-t-banner bg-page"
               style={{ ...sizeStyle, paddingBottom: insets.bottom }}
             >

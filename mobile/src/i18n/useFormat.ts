@@ -5,6 +5,9 @@ import { useTheme } from '@/theme/useTheme';
 
 import { capitalizeName, getLanguageName } from './languageNames';
 
+// Hermes does not document dateStyle and timeStyle as supported on Android.
+const DATE_FORMAT = { year: 'numeric', month: 'short', day: 'numeric' } as const;
+
 export interface Formatters {
   formatNumber: (value: number) => string;
   /** Formats a ratio between 0 and 1. */
@@ -23,7 +26,7 @@ export function useFormat(): Formatters {
     () => ({
       formatNumber: (value) => value.toLocaleString(locale),
       formatPercent: (ratio) => ratio.toLocaleString(locale, { style: 'percent' }),
-      formatDate: (date, options = { dateStyle: 'medium' }) =>
+      formatDate: (date, options = DATE_FORMAT) =>
         new Intl.DateTimeFormat(locale, options).format(
           typeof date === 'string' ? parseISO(date) : date,
         ),

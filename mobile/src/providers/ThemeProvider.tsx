@@ -1,5 +1,9 @@
 import { useLocales } from 'expo-localization';
-import { LocaleProvider } from 'expo-router';
+import {
+  DefaultTheme,
+  LocaleProvider,
+  ThemeProvider as NavigationThemeProvider,
+} from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useLayoutEffect, useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
@@ -27,6 +31,15 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
   const isDark = (colorScheme === 'system' ? systemScheme : colorScheme) === 'dark';
   const colors = isDark ? darkColors : lightColors;
   const theme = useMemo(() => ({ colors, isDark, isRtl, locale }), [colors, isDark, isRtl, locale]);
+  // The navigators paint this colour behind a screen that is loading or in transition.
+  const navigationTheme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: isDark,
+      colors: { ...DefaultTheme.colors, background: colors.page },
+    }),
+    [colors, isDark],
+  );
 
   useLayoutEffect(() => applyLocale(locale), [locale]);
   useLayoutEffect(
@@ -38,7 +51,9 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
     <ThemeContext value={theme}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <LocaleProvider direction={isRtl ? 'rtl' : 'ltr'}>
-        <ThemeScope>{children}</ThemeScope>
+        <NavigationThemeProvider value={navigationTheme}>
+          <ThemeScope>{children}</ThemeScope>
+        </NavigationThemeProvider>
       </LocaleProvider>
     </ThemeContext>
   );

@@ -71,6 +71,12 @@ export const darkColors: Colors = {
 
 export const radii = { tile: 16, input: 18, card: 22, banner: 26 };
 
+/** A speech bubble's pointed corner. Android draws Tailwind's `rounded-es` on the wrong one. */
+export const bubbleTails = {
+  start: { borderBottomStartRadius: 6 },
+  end: { borderBottomEndRadius: 6 },
+};
+
 export const fontFamilies = {
   600: 'Nunito_600SemiBold',
   800: 'Nunito_800ExtraBold',

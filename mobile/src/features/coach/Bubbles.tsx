@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Mascot } from '@/components/mascot/Mascot';
 import { Text } from '@/components/Text';
+import { bubbleTails } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 
 interface QuestionBubbleProps {
@@ -14,7 +15,8 @@ interface QuestionBubbleProps {
 export function QuestionBubble({ text, language, hasFailed }: QuestionBubbleProps): ReactNode {
   return (
     <View
-      className={`max-w-[88%] self-end rounded-card rounded-ee-md px-4 py-3 ${hasFailed ? 'bg-line' : 'bg-primary'}`}
+      className={`max-w-[88%] self-end rounded-card px-4 py-3 ${hasFailed ? 'bg-line' : 'bg-primary'}`}
+      style={bubbleTails.end}
     >
       <Text variant="button" color={hasFailed ? 'ink' : 'on-fill'} language={language} selectable>
         {text}
@@ -31,7 +33,10 @@ export function CoachBubble({ children }: PropsWithChildren): ReactNode {
       <View style={{ transform: [{ scaleX: isRtl ? -1 : 1 }] }}>
         <Mascot pose="speaking" width={48} />
       </View>
-      <View className="shrink gap-1 rounded-card rounded-es-md border-2 border-line bg-surface px-4 py-3">
+      <View
+        className="shrink gap-1 rounded-card border-2 border-line bg-surface px-4 py-3"
+        style={bubbleTails.start}
+      >
         {children}
       </View>
     </View>

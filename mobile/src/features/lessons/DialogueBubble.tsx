@@ -6,19 +6,22 @@ import { Text } from '@/components/Text';
 import type { PhraseDraft } from '@/domain/phrases';
 import { PlayButton } from '@/features/audio/PlayButton';
 import type { PhraseLanguages } from '@/features/phrases/PhraseContent';
+import { bubbleTails } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 
 const SPEAKER_STYLES = {
   other: {
     pose: 'partnerSpeaking',
     rowClassName: 'flex-row',
-    bubbleClassName: 'rounded-es-md bg-partner-tint',
+    bubbleClassName: 'bg-partner-tint',
+    tail: bubbleTails.start,
     color: 'partner-text',
   },
   learner: {
     pose: 'speaking',
     rowClassName: 'flex-row-reverse',
-    bubbleClassName: 'rounded-ee-md bg-primary-tint',
+    bubbleClassName: 'bg-primary-tint',
+    tail: bubbleTails.end,
     color: 'primary-text',
   },
 } as const;
@@ -39,7 +42,7 @@ export function DialogueBubble({
   prompt,
 }: DialogueBubbleProps): ReactNode {
   const { isRtl } = useTheme();
-  const { pose, rowClassName, bubbleClassName, color } = SPEAKER_STYLES[speaker];
+  const { pose, rowClassName, bubbleClassName, tail, color } = SPEAKER_STYLES[speaker];
   const source = { text: line.target, language: languages.targetLang };
   const isOnRight = (speaker === 'learner') !== isRtl;
   return (
@@ -47,7 +50,10 @@ export function DialogueBubble({
       <View style={{ transform: [{ scaleX: isOnRight ? -1 : 1 }] }}>
         <Mascot pose={pose} width={46} />
       </View>
-      <View className={`shrink items-start rounded-card px-3.5 py-3 ${bubbleClassName}`}>
+      <View
+        className={`shrink items-start rounded-card px-3.5 py-3 ${bubbleClassName}`}
+        style={tail}
+      >
         {prompt ? (
           <>
             <Text variant="caption" color={color} className="uppercase">

@@ -9,7 +9,7 @@ import { DoubleTapGuard } from '@/features/practice/frame/DoubleTapGuard';
 import { FeedbackPanel } from '@/features/practice/frame/FeedbackPanel';
 import { FooterCaption } from '@/features/practice/frame/FooterCaption';
 import { GameFrame } from '@/features/practice/frame/GameFrame';
-import { useAnnouncement } from '@/features/practice/frame/useAnnouncement';
+import { useAnnouncement } from '@/components/useAnnouncement';
 import { ChoiceList } from '@/features/practice/quiz/ChoiceList';
 
 import { DialogueBubble } from './DialogueBubble';

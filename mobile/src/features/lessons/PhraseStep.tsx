@@ -13,7 +13,7 @@ import { CardBadges } from '@/features/phrases/CardBadges';
 import { toNewPhrase } from '@/features/phrases/cardPhrase';
 import { PhraseContent } from '@/features/phrases/PhraseContent';
 import { GameFrame } from '@/features/practice/frame/GameFrame';
-import { useAnnouncement } from '@/features/practice/frame/useAnnouncement';
+import { useAnnouncement } from '@/components/useAnnouncement';
 
 import { GenderVariants } from './GenderVariants';
 import { useAutoPlay } from './useAutoPlay';

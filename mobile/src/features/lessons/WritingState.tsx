@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/EmptyState';
 import { Skeleton } from '@/components/Skeleton';
-import { useAnnouncement } from '@/features/practice/frame/useAnnouncement';
+import { useAnnouncement } from '@/components/useAnnouncement';
 
 /** Fills the screen while the model writes a lesson. */
 export function WritingState(): ReactNode {

@@ -27,7 +27,7 @@ interface DayCellProps {
 function DayCell({ date, today, isPractised }: DayCellProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatNumber } = useFormat();
-  const fullDate = formatDate(date, { dateStyle: 'long' });
+  const fullDate = formatDate(date, { year: 'numeric', month: 'long', day: 'numeric' });
   const fillClassName = isPractised ? 'bg-streak' : '';
   const borderClassName = date === today ? 'border-2 border-info-edge' : '';
   return (

@@ -100,7 +100,8 @@ export function RemindersScreen(): ReactNode {
       <RowGroup>
         <Row icon="bell" tone="streak" label={t('settings.reminders.daily')}>
           <Switch
-            aria-label={t('settings.reminders.daily')}
+            // React Native's Switch ignores aria-label.
+            accessibilityLabel={t('settings.reminders.daily')}
             value={Boolean(time)}
             onValueChange={toggleReminders}
             trackColor={{ false: colors.edge, true: colors.primary }}

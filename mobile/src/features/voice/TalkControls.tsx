@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '@/components/Text';
-import { useAnnouncement } from '@/features/practice/frame/useAnnouncement';
+import { useAnnouncement } from '@/components/useAnnouncement';
 import { formatDuration } from '@/features/recordings/formatDuration';
 import { LevelBars } from '@/features/recordings/LevelBars';
 import { useAudioCapture, type CaptureProgress } from '@/features/recordings/useAudioCapture';

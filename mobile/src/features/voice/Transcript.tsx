@@ -10,6 +10,7 @@ import type { Journey } from '@/domain/journeys';
 import { QuestionBubble } from '@/features/coach/Bubbles';
 import { TypingIndicator } from '@/features/coach/TypingIndicator';
 import type { SituationId } from '@/features/lessons/situations';
+import { bubbleTails } from '@/theme/tokens';
 
 import { CoachTurnCard } from './CoachTurnCard';
 import type { ConversationState, Exchange } from './conversationState';
@@ -43,7 +44,7 @@ function PendingTurn({ text, language }: { text: string | null; language: string
       {text ? (
         <QuestionBubble text={text} language={language} />
       ) : (
-        <View className="self-end rounded-card rounded-ee-md bg-primary px-6 py-4">
+        <View className="self-end rounded-card bg-primary px-6 py-4" style={bubbleTails.end}>
           <Icon name="microphone-lines" color="on-fill" />
         </View>
       )}

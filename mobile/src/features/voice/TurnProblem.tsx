@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
-import { useAnnouncement } from '@/features/practice/frame/useAnnouncement';
+import { useAnnouncement } from '@/components/useAnnouncement';
 import type { CaptureProblem } from '@/features/recordings/useAudioCapture';
 import { getErrorCodeMessage } from '@/i18n/errorMessages';
 import type { AudioClip } from '@/services/audioFiles';

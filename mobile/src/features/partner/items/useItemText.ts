@@ -40,7 +40,7 @@ export function useItemText(item: Item): ItemText {
   function getSentTime(): string {
     const sentDate = getLocalDate(new Date(item.createdAt), store.getTimeZone());
     if (sentDate === today) {
-      return formatDate(item.createdAt, { timeStyle: 'short' });
+      return formatDate(item.createdAt, { hour: 'numeric', minute: '2-digit' });
     }
     if (sentDate === addDaysToDate(today, -1)) {
       return t('partner.item.yesterday');

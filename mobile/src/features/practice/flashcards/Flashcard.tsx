@@ -12,7 +12,7 @@ import { radii } from '@/theme/tokens';
 
 import { Flip } from '../frame/Flip';
 import { LargePhrase } from '../frame/LargePhrase';
-import { useAnnouncement } from '../frame/useAnnouncement';
+import { useAnnouncement } from '@/components/useAnnouncement';
 
 const MIN_HEIGHT_RATIO = 0.56;
 

@@ -14,7 +14,7 @@ import type { PhraseLanguages } from '@/features/phrases/PhraseContent';
 import type { GamePhrase } from '../session/sessionAnswers';
 import { DoubleTapGuard } from './DoubleTapGuard';
 import { playHaptic } from './haptics';
-import { useAnnouncement } from './useAnnouncement';
+import { useAnnouncement } from '@/components/useAnnouncement';
 
 interface FeedbackPanelProps extends PropsWithChildren {
   isCorrect: boolean;

@@ -22,7 +22,7 @@ import { Confetti } from './Confetti';
 import { DoubleTapGuard } from './DoubleTapGuard';
 import { playHaptic } from './haptics';
 import { TellPartnerButton } from './TellPartnerButton';
-import { useAnnouncement } from './useAnnouncement';
+import { useAnnouncement } from '@/components/useAnnouncement';
 
 const GOOD_ACCURACY = 0.7;
 

@@ -16,7 +16,7 @@ import { FeedbackPanel } from '../frame/FeedbackPanel';
 import { GameFrame } from '../frame/GameFrame';
 import { playHaptic } from '../frame/haptics';
 import { SessionSummary } from '../frame/SessionSummary';
-import { useAnnouncement } from '../frame/useAnnouncement';
+import { useAnnouncement } from '@/components/useAnnouncement';
 import type { GameProps, Round } from '../rounds';
 import { usePracticeSession } from '../session/usePracticeSession';
 import { PuzzleBoard } from './PuzzleBoard';

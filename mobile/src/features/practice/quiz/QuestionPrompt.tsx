@@ -9,7 +9,7 @@ import { PlayButton } from '@/features/audio/PlayButton';
 import type { PhraseLanguages } from '@/features/phrases/PhraseContent';
 import { useFormat } from '@/i18n/useFormat';
 
-import { useAnnouncement } from '../frame/useAnnouncement';
+import { useAnnouncement } from '@/components/useAnnouncement';
 import { isLongText, type Question } from './questions';
 
 /** On a shorter screen, the mascot would push the input under the keyboard. */

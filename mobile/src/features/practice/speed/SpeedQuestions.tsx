@@ -7,7 +7,7 @@ import { useAccount } from '@/providers/accountContext';
 
 import { playHaptic } from '../frame/haptics';
 import { LargePhrase } from '../frame/LargePhrase';
-import { useAnnouncement } from '../frame/useAnnouncement';
+import { useAnnouncement } from '@/components/useAnnouncement';
 import { QuestionChoices } from '../quiz/QuestionChoices';
 import type { ChoiceQuestion } from '../quiz/questions';
 import { buildQuizAnswer } from '../session/sessionAnswers';

@@ -14,7 +14,7 @@ import type { Journey } from '@/domain/journeys';
 import { FooterCaption } from '../frame/FooterCaption';
 import { GameFrame } from '../frame/GameFrame';
 import { SessionSummary } from '../frame/SessionSummary';
-import { useAnnouncement } from '../frame/useAnnouncement';
+import { useAnnouncement } from '@/components/useAnnouncement';
 import type { ChoiceQuestion } from '../quiz/questions';
 import { usePracticeSession } from '../session/usePracticeSession';
 import { SpeedQuestions } from './SpeedQuestions';
