@@ -57,7 +57,10 @@ interface PressableCardProps extends Omit<CardProps, 'isPressed'>, ForwardedProp
   containerClassName?: string;
 }
 
-/** A card that is one control. It must not contain another. */
+/**
+ * A card that is one control. It must not contain another. Its parent must stretch it: where it is
+ * centred or aligned instead, Yoga grows it to the parent's full height, so wrap it in a View.
+ */
 export function PressableCard({
   label,
   appearance,

@@ -70,12 +70,22 @@ export function WelcomeScreen(): ReactNode {
       <View className="grow items-center justify-center">
         <View aria-hidden className="w-full max-w-80 flex-row justify-between">
           <View className="-rotate-3 rounded-input bg-primary-tint px-4 py-2.5">
-            <Text variant="cardTitle" color="primary-text" language="es">
+            <Text
+              variant="cardTitle"
+              color="primary-text"
+              language="es"
+              maxFontSizeMultiplier={1.3}
+            >
               ¡Te quiero!
             </Text>
           </View>
           <View className="rotate-3 rounded-input bg-partner-tint px-4 py-2.5">
-            <Text variant="cardTitle" color="partner-text" language="ja">
+            <Text
+              variant="cardTitle"
+              color="partner-text"
+              language="ja"
+              maxFontSizeMultiplier={1.3}
+            >
               大好き！
             </Text>
           </View>

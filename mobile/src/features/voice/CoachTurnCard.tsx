@@ -65,13 +65,14 @@ export function CoachTurnCard({
           tone="info"
           onPress={toggleTranslation}
         />
-        <SaveToLogButton
-          journeyId={journey.id}
-          phrase={{ ...turn.line, source: 'coach' }}
-          appearance="surface"
-          isCompact
-          className="ms-auto max-w-full"
-        />
+        <View className="ms-auto max-w-full">
+          <SaveToLogButton
+            journeyId={journey.id}
+            phrase={{ ...turn.line, source: 'coach' }}
+            appearance="surface"
+            isCompact
+          />
+        </View>
       </View>
     </Card>
   );

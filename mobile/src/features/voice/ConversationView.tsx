@@ -81,7 +81,9 @@ export function ConversationView({
       }
     >
       {canFinishEarly && (
-        <Button label={t('voice.finish')} appearance="surface" isCompact onPress={onFinish} />
+        <View>
+          <Button label={t('voice.finish')} appearance="surface" isCompact onPress={onFinish} />
+        </View>
       )}
     </ScreenHeader>
   );

@@ -74,13 +74,15 @@ export function CorrectionCard({ correction, journey }: CorrectionCardProps): Re
           {note}
         </Text>
       )}
-      <SaveToLogButton
-        journeyId={journey.id}
-        phrase={{ ...line, tip: note, source: 'coach' }}
-        appearance="surface"
-        isCompact
-        className="self-end"
-      />
+      <View className="flex-row justify-end">
+        <SaveToLogButton
+          journeyId={journey.id}
+          phrase={{ ...line, tip: note, source: 'coach' }}
+          appearance="surface"
+          isCompact
+          className="shrink"
+        />
+      </View>
     </Suggestion>
   );
 }

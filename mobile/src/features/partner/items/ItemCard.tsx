@@ -23,11 +23,13 @@ export function QuickAction({ item }: { item: Item }): ReactNode {
   const { senderName } = useItemText(item);
   if (item.type === 'challenge' && !item.completedAt) {
     return (
-      <Button
-        label={t('partner.challenge.play')}
-        isCompact
-        onPress={() => openChallenge(item.id)}
-      />
+      <View>
+        <Button
+          label={t('partner.challenge.play')}
+          isCompact
+          onPress={() => openChallenge(item.id)}
+        />
+      </View>
     );
   }
   if (item.recording) {

@@ -46,7 +46,7 @@ export function PuzzleBoard({
         role="img"
         aria-label={label}
         aria-hidden={!guess && !rowDraft}
-        className="min-h-9 flex-1 flex-row gap-1.5"
+        className="h-9 grow flex-row gap-1.5"
       >
         {targetTiles.map((targetTile, index) => {
           const result = results[index];
