@@ -106,7 +106,12 @@ export function installFakeServer({ user, entitlement }) {
       return { ...response, data: await server.handlers[route]({ body, url }) };
     } catch (error) {
       if (!(error instanceof HttpRefusal)) throw error;
-      const data = { code: error.code, message: error.code, ...error.extraFields };
+      const json = { code: error.code, message: error.code, ...error.extraFields };
+      // axios does not parse the error body of a request for bytes.
+      const data =
+        config.responseType === 'arraybuffer'
+          ? new TextEncoder().encode(JSON.stringify(json)).buffer
+          : json;
       const refusal = { ...response, status: error.status, data };
       throw new AxiosError(error.code, AxiosError.ERR_BAD_REQUEST, config, null, refusal);
     }

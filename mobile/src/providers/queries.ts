@@ -46,9 +46,12 @@ export function useCachedQuery<Data>(
   const cached = useDocument<Data>(key);
   const remote = useQuery({
     queryKey: [key],
-    queryFn: async () => {
+    queryFn: async ({ signal }) => {
       const { data } = await request(apiClient);
-      await setDocument(store, key, data);
+      // A cancelled request may predate a newer value of the document.
+      if (!signal.aborted) {
+        await setDocument(store, key, data);
+      }
       return data;
     },
   });

@@ -2,7 +2,7 @@ import { screen } from 'expo-router/testing-library';
 
 import { createPhrase } from '@/storage/phrases';
 import { HttpRefusal } from '@test/fakeServer';
-import { advanceTime, getStore, press, renderApp } from '@test/renderApp';
+import { advanceTime, getStore, press, renderApp, typeText } from '@test/renderApp';
 
 const PHRASE = { target: 'おやすみ', meaning: 'Goodnight', source: 'manual' };
 
@@ -104,6 +104,20 @@ test('a rejected write can be retried', async () => {
   await advanceTime(1000);
 
   expect(screen.getByText('All synced')).toBeOnTheScreen();
+});
+
+test('a slow response with the old profile does not undo a saved name', async () => {
+  const user = { id: 'user-1', displayName: null };
+  let sendOldProfile;
+  const oldProfile = new Promise((resolve) => (sendOldProfile = () => resolve(user)));
+  await renderApp({ user, handlers: { 'GET /me': () => oldProfile } });
+  await typeText('Your first name', 'Sam');
+  await press('Continue');
+
+  sendOldProfile();
+  await advanceTime(100);
+
+  expect(screen.getByText('For Yuki')).toBeOnTheScreen();
 });
 
 test('an unknown link leads back to Home', async () => {

@@ -116,6 +116,18 @@ describe('Compose', () => {
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 
+  test('leaving asks first when a phrase is typed but not added yet', async () => {
+    await renderCompose('note', { url: '/partner' });
+    await press('Word');
+    await press('Type a phrase');
+    await typeText('Meaning', 'Welcome home');
+    await press('Close');
+
+    await press('Back');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
   test('without a partner, it offers the invite', async () => {
     await renderApp({ url: '/compose' });
 
@@ -169,6 +181,18 @@ describe('Phrase Detail', () => {
     expect(server.listBodies('POST /items')).toMatchObject([
       { type: 'note', language: 'ja', phrases: [WORD] },
     ]);
+  });
+
+  test('asking about a phrase again sends a new item', async () => {
+    const { server } = await openPhrase();
+
+    await press('Ask Yuki');
+    await press('Send');
+    await press('Ask Yuki');
+    await press('Send');
+
+    const [firstItem, secondItem] = server.listBodies('POST /items');
+    expect(secondItem.id).not.toBe(firstItem.id);
   });
 
   test("plays the model voice and the learner's own, and uploads nothing", async () => {

@@ -6,6 +6,7 @@ import { listAllPhrases } from '@/storage/phraseQueries';
 import { FREE_ENTITLEMENT, HttpRefusal } from '../fakeServer';
 import { buildItem, createPartnerHandlers, LINK, WORD } from '../partnerFixtures';
 import { advanceTime, getStore, press, renderApp, typeText } from '../renderApp';
+import { getCachedRecording } from '@/storage/recordings';
 
 const INVITE = { code: 'K7M2QP', expiresAt: '2099-01-01T00:00:00.000Z' };
 const RECORDING = { id: 'recording-1', durationMs: 1500 };
@@ -212,6 +213,24 @@ describe('a received word', () => {
 
     expect([...services.audioPlayer.play.mock.calls[0][0].bytes]).toEqual([7, 8, 9]);
     expect(services.speech.speak).not.toHaveBeenCalled();
+  });
+
+  test('has its recording downloaded although an earlier one no longer exists', async () => {
+    const inbox = [
+      buildWord({ recording: { ...RECORDING, id: 'deleted-recording' } }),
+      buildWord({ recording: RECORDING }),
+    ];
+    const handlers = {
+      'GET /recordings/deleted-recording': () => {
+        throw new HttpRefusal(404, 'not_found');
+      },
+      ...createPartnerHandlers(inbox),
+    };
+
+    await renderApp({ url: '/partner', handlers });
+    await advanceTime(1000);
+
+    expect(await getCachedRecording(getStore(), RECORDING.id)).not.toBeNull();
   });
 
   test('falls back to the synthetic voice while its recording is unreachable', async () => {

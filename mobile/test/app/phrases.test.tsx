@@ -9,6 +9,20 @@ const PHRASES = [
   { target: '大好き', romanization: 'daisuki', meaning: 'I love you', source: 'coach' },
 ];
 
+const CONFIRMED_PHRASE = {
+  target: 'おやすみ',
+  meaning: 'Goodnight',
+  recordingId: 'recording-1',
+  confirmedBy: 'Yuki',
+};
+
+async function editTarget(target) {
+  await press(/Goodnight/);
+  await press('Edit phrase');
+  await typeText('Phrase in Japanese', target);
+  await press('Save');
+}
+
 async function fillNewPhrase(target, meaning) {
   await press('Add a phrase');
   await typeText('Phrase in Japanese', target);
@@ -120,6 +134,26 @@ describe('Phrase Edit', () => {
     await press('Save');
 
     expect(await screen.findByText('I adore you')).toBeOnTheScreen();
+  });
+
+  test("drops the partner's recording and confirmation of a wording that was replaced", async () => {
+    const { journeyId } = await renderApp({ url: '/log', phrases: [CONFIRMED_PHRASE] });
+
+    await editTarget('また明日');
+
+    expect(await listAllPhrases(getStore(), journeyId)).toMatchObject([
+      { target: 'また明日', recordingId: null, confirmedBy: null },
+    ]);
+  });
+
+  test("keeps the partner's recording when only the punctuation changes", async () => {
+    const { journeyId } = await renderApp({ url: '/log', phrases: [CONFIRMED_PHRASE] });
+
+    await editTarget('おやすみ！');
+
+    expect(await listAllPhrases(getStore(), journeyId)).toMatchObject([
+      { target: 'おやすみ！', recordingId: 'recording-1', confirmedBy: 'Yuki' },
+    ]);
   });
 
   test('leads to the Paywall when the free log is full', async () => {

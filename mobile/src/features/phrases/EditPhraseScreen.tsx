@@ -9,6 +9,7 @@ import { updatePhrase } from '@/storage/phrases';
 
 import { PhraseForm } from './PhraseForm';
 import { RoutePhrase } from './RoutePhrase';
+import { normalizeText } from '@/domain/normalization';
 
 function EditPhraseForm({ phrase, journey }: { phrase: Phrase; journey: Journey }): ReactNode {
   const { store } = useAccount();
@@ -17,9 +18,10 @@ function EditPhraseForm({ phrase, journey }: { phrase: Phrase; journey: Journey 
   const { mutate, isPending } = useMutation({
     mutationFn: (text: PhraseText) => {
       const changes = getChangedFields<PhraseChanges>(initialPhrase, text);
-      // The partner confirmed the old wording, not the new one.
-      const confirmation = changes.target ? { confirmedBy: null } : {};
-      return updatePhrase(store, phrase.id, { ...changes, ...confirmation });
+      // The partner recorded and confirmed the old wording, not the new one.
+      const isReworded = normalizeText(text.target) !== normalizeText(initialPhrase.target);
+      const partnerChanges = isReworded ? { recordingId: null, confirmedBy: null } : {};
+      return updatePhrase(store, phrase.id, { ...changes, ...partnerChanges });
     },
   });
   return (

@@ -1,9 +1,9 @@
-import { getErrorCode } from '@/api/errors';
 import { downloadRecording, uploadRecording } from '@/api/generated';
 import type { AppServices } from '@/services/appServices';
 import type { AudioClip } from '@/services/audioFiles';
 import { cacheRecording, getCachedRecording, pruneRecordings } from '@/storage/recordings';
 import type { Account } from '@/stores/accountStore';
+import { isAxiosError } from 'axios';
 
 /** Returns the new recording's id. */
 export async function uploadClip(
@@ -42,8 +42,8 @@ export async function mirrorRecordings(account: Account, recordingIds: string[])
     try {
       await loadRecording(account, recordingId);
     } catch (error) {
-      // One recording that the server no longer has must not hold up the others.
-      if (getErrorCode(error) !== 'not_found') {
+      // A deleted recording must not block the others. The body of this error is bytes, not JSON.
+      if (!isAxiosError(error) || error.response?.status !== 404) {
         throw error;
       }
     }

@@ -19,6 +19,7 @@ import { COMPOSE_RULES, toItemFields, validateDraft, type Draft } from './drafts
 import { SendButton } from './SendButton';
 import { TypeTiles } from './TypeTiles';
 import { useDelivery } from './useDelivery';
+import { useTypedPhraseForm } from './TypedPhraseFields';
 
 interface ComposeFormProps {
   initialDraft: Draft;
@@ -41,6 +42,12 @@ export function ComposeForm({ initialDraft, partnerName }: ComposeFormProps): Re
       ),
   });
 
+  // Held here, so that closing its sheet or changing the type keeps what was typed.
+  const phraseForm = useTypedPhraseForm((phrase, resetForm) => {
+    void form.setFieldValue('phrases', [...form.values.phrases, phrase]);
+    resetForm();
+  });
+
   // Navigates from an effect, so that LeaveGuard has been released first.
   useEffect(() => {
     if (delivery.isSuccess) {
@@ -59,6 +66,7 @@ export function ComposeForm({ initialDraft, partnerName }: ComposeFormProps): Re
   const hasChanges =
     text !== initialDraft.text ||
     phrases.length !== initialDraft.phrases.length ||
+    phraseForm.dirty ||
     recorder.clip !== null ||
     isRecording;
   const footer = isLocked ? (
@@ -91,7 +99,12 @@ export function ComposeForm({ initialDraft, partnerName }: ComposeFormProps): Re
           message={t('partner.compose.lockedMessage', { name: partnerName })}
         />
       ) : (
-        <DraftFields form={form} recorder={recorder} partnerName={partnerName} />
+        <DraftFields
+          form={form}
+          phraseForm={phraseForm}
+          recorder={recorder}
+          partnerName={partnerName}
+        />
       )}
       <LeaveGuard isActive={hasChanges && !delivery.isSuccess} />
     </Screen>

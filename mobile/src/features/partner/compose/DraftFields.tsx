@@ -11,17 +11,24 @@ import { COMPOSE_RULES, type Draft } from './drafts';
 import { DueDateField } from './DueDateField';
 import { PhrasesField } from './PhrasesField';
 import { RecordingField } from './RecordingField';
+import type { TypedPhraseForm } from './TypedPhraseFields';
 
 const SUGGESTION_KEYS = ['proud', 'keepGoing', 'accent', 'tonight'] as const;
 const MESSAGE_MIN_HEIGHT = 120;
 
 interface DraftFieldsProps {
   form: FormikProps<Draft>;
+  phraseForm: TypedPhraseForm;
   recorder: Recorder;
   partnerName: string;
 }
 
-export function DraftFields({ form, recorder, partnerName }: DraftFieldsProps): ReactNode {
+export function DraftFields({
+  form,
+  phraseForm,
+  recorder,
+  partnerName,
+}: DraftFieldsProps): ReactNode {
   const { t } = useTranslation();
   const draft = form.values;
   const { minPhraseCount, canRecord } = COMPOSE_RULES[draft.type];
@@ -39,6 +46,7 @@ export function DraftFields({ form, recorder, partnerName }: DraftFieldsProps): 
   const phrasesField = (
     <PhrasesField
       draft={draft}
+      phraseForm={phraseForm}
       error={form.submitCount > 0 ? form.getFieldMeta('phrases').error : undefined}
       onChange={(changes) => void form.setValues({ ...draft, ...changes })}
     />

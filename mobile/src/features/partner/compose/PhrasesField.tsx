@@ -13,16 +13,18 @@ import { useTheme } from '@/theme/useTheme';
 
 import { COMPOSE_RULES, getDraftPhrases, type Draft } from './drafts';
 import { LogPickerSheet } from './LogPickerSheet';
-import { TypedPhraseFields, useTypedPhraseForm } from './TypedPhraseFields';
+import { TypedPhraseFields, type TypedPhraseForm } from './TypedPhraseFields';
 
 interface PhrasesFieldProps {
   draft: Draft;
+  /** Adds its phrase to `draft` on submit. */
+  phraseForm: TypedPhraseForm;
   error?: string;
   onChange: (changes: Partial<Pick<Draft, 'phrases' | 'language'>>) => void;
 }
 
 /** The draft's phrases, which are typed in or taken from the Log and share one language. */
-export function PhrasesField({ draft, error, onChange }: PhrasesFieldProps): ReactNode {
+export function PhrasesField({ draft, phraseForm, error, onChange }: PhrasesFieldProps): ReactNode {
   const { t } = useTranslation();
   const { locale } = useTheme();
   const { activeJourney } = useAccountState();
@@ -33,12 +35,13 @@ export function PhrasesField({ draft, error, onChange }: PhrasesFieldProps): Rea
   const canUseLog = phrases.length === 0 || activeJourney?.targetLang === language;
   const closeSheet = (): void => setOpenSheet(null);
 
-  // The form lives outside its sheet, so that closing the sheet keeps what was typed.
-  const form = useTypedPhraseForm((phrase, resetForm) => {
-    onChange({ phrases: [...phrases, phrase] });
-    resetForm();
-    closeSheet();
-  });
+  async function addTypedPhrase(): Promise<void> {
+    const errors = await phraseForm.validateForm();
+    await phraseForm.submitForm();
+    if (Object.keys(errors).length === 0) {
+      closeSheet();
+    }
+  }
 
   return (
     <FieldFrame label={t(`partner.compose.phrasesLabel.${type}`)} error={error}>
@@ -89,8 +92,8 @@ export function PhrasesField({ draft, error, onChange }: PhrasesFieldProps): Rea
             onChange={(tag) => onChange({ language: tag })}
           />
         )}
-        <TypedPhraseFields form={form} language={language} />
-        <Button label={t('partner.compose.addPhrase')} onPress={() => void form.submitForm()} />
+        <TypedPhraseFields form={phraseForm} language={language} />
+        <Button label={t('partner.compose.addPhrase')} onPress={() => void addTypedPhrase()} />
       </Sheet>
       {openSheet === 'log' && activeJourney && (
         <LogPickerSheet

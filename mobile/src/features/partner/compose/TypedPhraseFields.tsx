@@ -14,12 +14,12 @@ import { useFormat } from '@/i18n/useFormat';
 
 import { toSnapshot } from './drafts';
 
-type PhraseForm = FormikProps<PhraseFormValues>;
+export type TypedPhraseForm = FormikProps<PhraseFormValues>;
 
 export function useTypedPhraseForm(
   onSubmit: (phrase: PhraseSnapshot, resetForm: () => void) => void,
   initialMeaning?: string,
-): PhraseForm {
+): TypedPhraseForm {
   return useFormik({
     initialValues: toFormValues({ meaning: initialMeaning }),
     validate: validateFormValues,
@@ -32,7 +32,7 @@ export function TypedPhraseFields({
   form,
   language,
 }: {
-  form: PhraseForm;
+  form: TypedPhraseForm;
   language: string;
 }): ReactNode {
   const { t } = useTranslation();

@@ -52,6 +52,7 @@ export function useDelivery<Fields>(
         id: attempt.id,
         recordingId: attempt.recordingId,
       });
+      lastAttempt.current = null;
       refetchItems(account);
     },
   });
