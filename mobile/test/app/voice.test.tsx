@@ -208,6 +208,16 @@ describe('a recording', () => {
     expect(countRecordings()).toBe(1);
   });
 
+  test('is discarded when the 30 seconds end in the cancel area', async () => {
+    const { countRecordings } = await startConversation();
+    await holdTalkButton();
+
+    await fireOnTalkButton('onResponderMove', { pageY: 400 });
+    await advanceTime(30_000);
+
+    expect(countRecordings()).toBe(0);
+  });
+
   test('is started and sent by two taps in tap mode', async () => {
     const { countRecordings } = await startConversation();
     await press('Tap mode');

@@ -68,9 +68,15 @@ export function TalkControls({
   onSend,
 }: TalkControlsProps): ReactNode {
   const { t } = useTranslation();
-  const capture = useAudioCapture({ onRecorded: onSend, keepsInterrupted: false });
   const [isTapMode, setTapMode] = useTapMode();
   const [isCancelling, setIsCancelling] = useState(false);
+  const capture = useAudioCapture({
+    onRecorded: (clip) => {
+      // The length limit can end a recording while the finger is in the cancel area.
+      if (!isCancelling) onSend(clip);
+    },
+    keepsInterrupted: false,
+  });
   const { progress, problem } = capture;
   const isBusy = phase === 'connecting' || phase === 'thinking';
   // A screen reader must not talk over the coach, nor into the recording.
