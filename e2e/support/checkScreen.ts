@@ -63,7 +63,14 @@ async function captureVariants(page: Page, name: string): Promise<void> {
  * Marks a state of a screen. The test run checks it with axe in both themes;
  * `npm run screenshots` captures it in each theme, width and language instead.
  */
-export async function checkScreen(page: Page, name: string): Promise<void> {
+export async function checkScreen(
+  page: Page,
+  name: string,
+  { isLoading = false } = {},
+): Promise<void> {
+  if (!isLoading) {
+    await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+  }
   if (process.env.SCREENSHOTS) {
     await captureVariants(page, name);
   } else {

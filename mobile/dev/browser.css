@@ -3,6 +3,11 @@ html[dir='rtl'] .text-left {
   text-align: right;
 }
 
+/* react-native-web places a switch's thumb for a left-to-right layout only. */
+div:has(> input[role='switch']) {
+  direction: ltr;
+}
+
 /* Inputs draw their own focus border. */
 input,
 textarea {

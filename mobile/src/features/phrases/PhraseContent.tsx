@@ -18,7 +18,7 @@ interface PhraseContentProps {
 /** A phrase's example and tip, where it has them. */
 export function PhraseNotes({ phrase, languages }: PhraseContentProps): ReactNode {
   const { t } = useTranslation();
-  const { targetLang, baseLang, tipLang } = languages;
+  const { targetLang, baseLang, tipLang = baseLang } = languages;
   return (
     <>
       {phrase.example && (

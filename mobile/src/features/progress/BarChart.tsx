@@ -62,7 +62,9 @@ function DateAxis({ dates, today }: { dates: string[]; today: string }): ReactNo
   const { formatDate } = useFormat();
   const isWeek = dates.length <= DAYS_PER_WEEK;
   const shownDates = isWeek ? dates : [...dates.slice(0, 1), ...dates.slice(-1)];
-  const format = isWeek ? { weekday: 'short' as const } : undefined;
+  // Arabic has no abbreviated weekdays, and seven whole ones do not fit.
+  const weekday = useTheme().locale === 'ar' ? 'narrow' : 'short';
+  const format = isWeek ? ({ weekday } as const) : undefined;
   return (
     <View aria-hidden className="flex-row justify-between">
       {shownDates.map((date) => (
