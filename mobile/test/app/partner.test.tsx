@@ -7,6 +7,7 @@ import { FREE_ENTITLEMENT, HttpRefusal } from '../fakeServer';
 import { buildItem, createPartnerHandlers, LINK, WORD } from '../partnerFixtures';
 import { advanceTime, getStore, press, renderApp, typeText } from '../renderApp';
 import { getCachedRecording } from '@/storage/recordings';
+import { playSession } from '../testStore';
 
 const INVITE = { code: 'K7M2QP', expiresAt: '2099-01-01T00:00:00.000Z' };
 const RECORDING = { id: 'recording-1', durationMs: 1500 };
@@ -103,6 +104,19 @@ describe('linking', () => {
     await press('Unlink from Yuki');
 
     expect(screen.getByText('You lose the Premium that Yuki shares with you')).toBeOnTheScreen();
+  });
+
+  test('the couple streak includes a session that was still waiting to sync', async () => {
+    const { server, journeyId } = await renderLinkedApp({ url: '/practice' });
+    server.handlers['GET /link'] = () => {
+      const operations = server.listBodies('POST /sync').flatMap((body) => body.operations);
+      return { link: { ...LINK, coupleStreak: operations.length } };
+    };
+    await playSession(getStore(), journeyId);
+
+    await press('Partner', 'tab');
+
+    expect(await screen.findByText('1-day couple streak')).toBeOnTheScreen();
   });
 
   test('premium tools lock as soon as the entitlement changes', async () => {

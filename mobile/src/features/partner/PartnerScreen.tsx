@@ -64,8 +64,12 @@ export function PartnerScreen(): ReactNode {
   const account = useAccount();
   const linkState = useLinkState();
   const link = usePartnerLink();
-  // Practice extends the couple streak without an event.
-  useFocusEffect(useCallback(() => refetchLink(account), [account]));
+  // Practice extends the couple streak without an event, and only once its session has synced.
+  useFocusEffect(
+    useCallback(() => {
+      void account.syncEngine.requestSync().then(() => refetchLink(account));
+    }, [account]),
+  );
 
   return (
     <Screen
