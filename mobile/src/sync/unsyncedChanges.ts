@@ -70,10 +70,10 @@ export async function listUnsyncedChanges(reader: Reader): Promise<UnsyncedChang
   }));
 }
 
-/** Applies the change again as a new write. A conflicting edit then replaces the other device's. */
-export function retryUnsyncedChange(store: LocalStore, changeId: string): Promise<void> {
+/** Applies each change again as a new write. A conflicting edit then replaces the other device's. */
+export function retryUnsyncedChanges(store: LocalStore, changeIds: string[]): Promise<void> {
   return store.write(async (transaction) => {
-    const refusals = await takeRefusals(transaction, changeId);
+    const refusals = await takeRefusals(transaction, changeIds);
     await commitOperations(
       transaction,
       refusals.map((refusal) => refusal.operation),
@@ -81,8 +81,11 @@ export function retryUnsyncedChange(store: LocalStore, changeId: string): Promis
   });
 }
 
-export async function discardUnsyncedChange(store: LocalStore, changeId: string): Promise<void> {
-  await store.write((transaction) => takeRefusals(transaction, changeId));
+export async function discardUnsyncedChanges(
+  store: LocalStore,
+  changeIds: string[],
+): Promise<void> {
+  await store.write((transaction) => takeRefusals(transaction, changeIds));
 }
 
 async function listRefusals(reader: Reader): Promise<Refusal[]> {
@@ -112,10 +115,12 @@ function groupRefusals(refusals: Refusal[]): [Refusal, ...Refusal[]][] {
   return groups;
 }
 
-/** Removes the change `changeId` with its dependents, and returns them in their original order. */
-async function takeRefusals(transaction: Transaction, changeId: string): Promise<Refusal[]> {
-  const groups = groupRefusals(await listRefusals(transaction));
-  const refusals = groups.find(([refusal]) => refusal.operation.operationId === changeId) ?? [];
+/** Removes the changes `changeIds` with their dependents, and returns them oldest change first. */
+async function takeRefusals(transaction: Transaction, changeIds: string[]): Promise<Refusal[]> {
+  const takenIds = new Set(changeIds);
+  const refusals = groupRefusals(await listRefusals(transaction))
+    .filter(([refusal]) => takenIds.has(refusal.operation.operationId))
+    .flat();
   await deleteRefusals(transaction, refusals);
   return refusals;
 }

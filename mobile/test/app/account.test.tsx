@@ -1,13 +1,19 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { createPhrase } from '@/storage/phrases';
+import { createPhrase, createPhrases, updatePhrase } from '@/storage/phrases';
 import { HttpRefusal } from '@test/fakeServer';
 import { advanceTime, getStore, press, renderApp, typeText } from '@test/renderApp';
+import { listAllPhrases } from '@/storage/phraseQueries';
 
 const PHRASE = { target: 'おやすみ', meaning: 'Goodnight', source: 'manual' };
 
 async function addPhraseAndSync(journeyId) {
   await createPhrase(getStore(), journeyId, PHRASE);
+  await advanceTime(1000);
+}
+
+async function importPhrasesAndSync(journeyId) {
+  await createPhrases(getStore(), journeyId, [PHRASE, { ...PHRASE, target: 'おやすみなさい' }]);
   await advanceTime(1000);
 }
 
@@ -24,11 +30,11 @@ function refuseToken(server, code) {
 }
 
 /** Makes the server reject every operation, and returns the function that ends that. */
-function rejectOperations(server) {
+function rejectOperations(server, code = 'phrase_limit_reached') {
   const acceptSync = server.handlers['POST /sync'];
   server.handlers['POST /sync'] = (request) => {
     const response = acceptSync(request);
-    const rejection = { status: 'rejected', code: 'phrase_limit_reached' };
+    const rejection = { status: 'rejected', code };
     return {
       ...response,
       results: response.results.map((result) => ({ ...result, ...rejection })),
@@ -104,6 +110,41 @@ test('a rejected write can be retried', async () => {
   await advanceTime(1000);
 
   expect(screen.getByText('All synced')).toBeOnTheScreen();
+});
+
+test('all rejected writes can be retried at once', async () => {
+  const { server, journeyId } = await renderApp({ url: '/settings/unsynced' });
+  const acceptOperations = rejectOperations(server);
+  await importPhrasesAndSync(journeyId);
+
+  acceptOperations();
+  await press('Retry all');
+  await advanceTime(1000);
+
+  expect(await listAllPhrases(getStore(), journeyId)).toHaveLength(2);
+});
+
+test('all rejected writes can be discarded at once', async () => {
+  const { server, journeyId } = await renderApp({ url: '/settings/unsynced' });
+  rejectOperations(server);
+  await importPhrasesAndSync(journeyId);
+
+  await press('Discard all');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Discard all' }).at(-1));
+
+  expect(await screen.findByText('All synced')).toBeOnTheScreen();
+});
+
+test('a conflicting edit is shown beside the version that it would replace', async () => {
+  const { server, journeyId } = await renderApp({ url: '/settings/unsynced', phrases: [PHRASE] });
+  const [phrase] = await listAllPhrases(getStore(), journeyId);
+  rejectOperations(server, 'edit_conflict');
+
+  await updatePhrase(getStore(), phrase.id, { meaning: 'Sleep well' });
+  await advanceTime(1000);
+
+  expect(await screen.findByText('Sleep well')).toBeOnTheScreen();
+  expect(await screen.findByText('Goodnight')).toBeOnTheScreen();
 });
 
 test('a slow response with the old profile does not undo a saved name', async () => {

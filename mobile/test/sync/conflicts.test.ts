@@ -3,9 +3,9 @@ import { getPhrase, listAllPhrases } from '@/storage/phraseQueries';
 import { deletePhrase, updatePhrase } from '@/storage/phrases';
 import { recordReview } from '@/storage/reviews';
 import {
-  discardUnsyncedChange,
+  discardUnsyncedChanges,
   listUnsyncedChanges,
-  retryUnsyncedChange,
+  retryUnsyncedChanges,
 } from '@/sync/unsyncedChanges';
 import { addPhrase, JOURNEY, playSession } from '@test/testStore';
 
@@ -69,7 +69,7 @@ test('the server wins a conflict, and the losing text stays on its device', asyn
 
 test('retrying a conflicting edit replaces the winning text', async () => {
   const { phone, tablet, phraseId } = await openPairWithConflict();
-  await retryUnsyncedChange(tablet.store, await getFirstChangeId(tablet));
+  await retryUnsyncedChanges(tablet.store, [await getFirstChangeId(tablet)]);
   await syncDevices(tablet, phone);
   expect((await getPhrase(phone.store, phraseId))?.meaning).toBe('from the tablet');
   expect(await listUnsyncedChanges(tablet.store)).toEqual([]);
@@ -77,7 +77,7 @@ test('retrying a conflicting edit replaces the winning text', async () => {
 
 test('discarding a conflicting edit keeps the winning text', async () => {
   const { tablet, phraseId } = await openPairWithConflict();
-  await discardUnsyncedChange(tablet.store, await getFirstChangeId(tablet));
+  await discardUnsyncedChanges(tablet.store, [await getFirstChangeId(tablet)]);
   expect(await listUnsyncedChanges(tablet.store)).toEqual([]);
   expect((await getPhrase(tablet.store, phraseId))?.meaning).toBe('from the phone');
 });
@@ -133,7 +133,7 @@ describe('a second journey on the free plan', () => {
   test('returns whole when it is retried after an upgrade', async () => {
     const { account, phone, tablet, phraseId } = await openPairWithRefusedJourney();
     await signIn({ email: account.email, isPremium: true });
-    await retryUnsyncedChange(phone.store, await getFirstChangeId(phone));
+    await retryUnsyncedChanges(phone.store, [await getFirstChangeId(phone)]);
     await syncDevices(phone, tablet);
     expect((await getPhrase(tablet.store, phraseId))?.meaning).toBe('hi');
     expect((await listSyncedRows(tablet.store)).map((rows) => rows.length)).toEqual([2, 1, 1, 0]);

@@ -7,7 +7,7 @@ import { getToday } from '@/storage/localStore';
 import { listAllPhrases } from '@/storage/phraseQueries';
 import { deletePhrase, updatePhrase } from '@/storage/phrases';
 import { endSession, recordAnswer, startSession } from '@/storage/sessions';
-import { listUnsyncedChanges, retryUnsyncedChange } from '@/sync/unsyncedChanges';
+import { listUnsyncedChanges, retryUnsyncedChanges } from '@/sync/unsyncedChanges';
 import { addPhrase, JOURNEY } from '@test/testStore';
 
 import { type Device, type Fault, openDevice, signIn, syncDevices } from './device';
@@ -93,7 +93,7 @@ export async function runSimulation(seed: number) {
     },
     async retry({ store }) {
       const change = (await listUnsyncedChanges(store)).find(({ canRetry }) => canRetry);
-      if (change) await retryUnsyncedChange(store, change.id);
+      if (change) await retryUnsyncedChanges(store, [change.id]);
     },
     async kill(device, { choice }) {
       await answerQuestion(device, choice);

@@ -10,12 +10,14 @@ import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { OPTIONAL_PHRASE_FIELDS, REQUIRED_PHRASE_FIELDS } from '@/domain/phrases';
 import { getErrorCodeMessage } from '@/i18n/errorMessages';
-import { useAccount } from '@/providers/accountContext';
+import { useAccount, useAccountState } from '@/providers/accountContext';
 import {
-  discardUnsyncedChange,
-  retryUnsyncedChange,
+  discardUnsyncedChanges,
+  retryUnsyncedChanges,
   type UnsyncedChange,
 } from '@/sync/unsyncedChanges';
+import { usePhrase } from '@/features/phrases/queries';
+import type { Operation } from '@/storage/operations';
 
 const TEXT_FIELDS: string[] = [
   ...REQUIRED_PHRASE_FIELDS,
@@ -26,20 +28,47 @@ const TEXT_FIELDS: string[] = [
   'variety',
 ];
 
-/** The text that the user typed and the server did not take, one field a line. */
-function getUnsavedText({ operation }: UnsyncedChange): string {
-  return Object.entries(operation.fields)
-    .flatMap(([field, value]) => (TEXT_FIELDS.includes(field) && value ? value : []))
-    .join('\n');
+interface VersionBoxProps {
+  title: string;
+  fields: [name: string, value: unknown][];
+}
+
+/** The typed text among `fields`, one value a line. Renders nothing if there is none. */
+function VersionBox({ title, fields }: VersionBoxProps): ReactNode {
+  const lines = fields.flatMap(([name, value]) =>
+    TEXT_FIELDS.includes(name) && value ? value : [],
+  );
+  if (lines.length === 0) {
+    return null;
+  }
+  return (
+    <View className="gap-0.5 rounded-input bg-inset p-3.5">
+      <Text variant="caption" color="muted" className="uppercase">
+        {title}
+      </Text>
+      <Text selectable>{lines.join('\n')}</Text>
+    </View>
+  );
+}
+
+/** What "Keep mine" would replace: the current values of the fields that `operation` edits. */
+function OtherVersion({ operation }: { operation: Operation }): ReactNode {
+  const { t } = useTranslation();
+  const phrase = usePhrase(operation.entityId).data;
+  const journey = useAccountState().journeys.find(({ id }) => id === operation.entityId);
+  const fields = Object.entries(phrase ?? journey ?? {}).filter(
+    ([name]) => name in operation.fields,
+  );
+  return <VersionBox title={t('sync.otherVersion')} fields={fields} />;
 }
 
 export function UnsyncedChangeCard({ change }: { change: UnsyncedChange }): ReactNode {
   const { t } = useTranslation();
   const { store } = useAccount();
   const [isConfirming, setIsConfirming] = useState(false);
-  const retry = useMutation({ mutationFn: () => retryUnsyncedChange(store, change.id) });
-  const discard = useMutation({ mutationFn: () => discardUnsyncedChange(store, change.id) });
-  const unsavedText = getUnsavedText(change);
+  const retry = useMutation({ mutationFn: () => retryUnsyncedChanges(store, [change.id]) });
+  const discard = useMutation({ mutationFn: () => discardUnsyncedChanges(store, [change.id]) });
+  const isConflict = change.code === 'edit_conflict';
   return (
     <Card>
       <Text variant="cardTitle">{change.title ?? t('sync.practice')}</Text>
@@ -48,14 +77,8 @@ export function UnsyncedChangeCard({ change }: { change: UnsyncedChange }): Reac
         icon="triangle-exclamation"
         message={getErrorCodeMessage(change.code)}
       />
-      {unsavedText !== '' && (
-        <View className="gap-0.5 rounded-input bg-inset p-3.5">
-          <Text variant="caption" color="muted" className="uppercase">
-            {t('sync.yourVersion')}
-          </Text>
-          <Text selectable>{unsavedText}</Text>
-        </View>
-      )}
+      <VersionBox title={t('sync.yourVersion')} fields={Object.entries(change.operation.fields)} />
+      {isConflict && <OtherVersion operation={change.operation} />}
       {change.dependentCount > 0 && (
         <Text variant="small" color="muted">
           {t('sync.dependents', { count: change.dependentCount })}
@@ -64,7 +87,7 @@ export function UnsyncedChangeCard({ change }: { change: UnsyncedChange }): Reac
       <View className="flex-row gap-3">
         {change.canRetry && (
           <Button
-            label={t(change.code === 'edit_conflict' ? 'sync.keepMine' : 'common.retry')}
+            label={t(isConflict ? 'sync.keepMine' : 'common.retry')}
             isCompact
             className="flex-1"
             onPress={() => retry.mutate()}

@@ -12,6 +12,7 @@ import { useAccount } from '@/providers/accountContext';
 
 import { UnsyncedChangeCard } from './UnsyncedChangeCard';
 import { useSyncStatus, useUnsyncedChanges } from './useSyncStatus';
+import { BulkActions } from './BulkActions';
 
 function QueueState(): ReactNode {
   const { t } = useTranslation();
@@ -42,7 +43,11 @@ export function UnsyncedChangesScreen(): ReactNode {
   const { t } = useTranslation();
   const query = useUnsyncedChanges();
   return (
-    <Screen layout="fixed" header={<ScreenHeader title={t('sync.title')} />}>
+    <Screen
+      layout="fixed"
+      header={<ScreenHeader title={t('sync.title')} />}
+      footer={query.data && query.data.length > 1 && <BulkActions changes={query.data} />}
+    >
       <View className="flex-1 px-4">
         <QueryContent query={query}>
           {(changes) =>
