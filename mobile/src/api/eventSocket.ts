@@ -1,20 +1,14 @@
 import type { Event } from './generated';
 import { UNAUTHORIZED_CLOSE_CODE } from './sockets';
+import { getRetryDelayMs } from './backoff';
 
-const FIRST_RETRY_DELAY_MS = 1000;
-const MAX_RETRY_DELAY_MS = 30_000;
+const BACKOFF = { firstDelayMs: 1000, maxDelayMs: 30_000 };
 
 interface EventSocketOptions {
   connect: () => WebSocket;
   /** The first event of every connection is `resync`. */
   onEvent: (event: Event) => void;
   onUnauthorized: () => void;
-}
-
-/** Doubles with each failure. The jitter spreads out the clients of a restarted server. */
-function getRetryDelay(failureCount: number): number {
-  const maxDelay = Math.min(MAX_RETRY_DELAY_MS, FIRST_RETRY_DELAY_MS * 2 ** failureCount);
-  return maxDelay * (0.5 + Math.random() / 2);
 }
 
 /** Keeps a socket to the server's events open. Returns the function that closes it for good. */
@@ -38,8 +32,8 @@ export function subscribeToEvents({
         onUnauthorized();
         return;
       }
-      retryTimer = setTimeout(openConnection, getRetryDelay(failureCount));
       failureCount += 1;
+      retryTimer = setTimeout(openConnection, getRetryDelayMs(failureCount, BACKOFF));
     };
   }
 

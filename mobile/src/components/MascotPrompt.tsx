@@ -11,9 +11,7 @@ export function MascotPrompt({ children }: PropsWithChildren): ReactNode {
   const { isRtl } = useTheme();
   return (
     <View className="flex-row items-center gap-2">
-      <View style={{ transform: [{ scaleX: isRtl ? -1 : 1 }] }}>
-        <Mascot pose="speaking" width={96} />
-      </View>
+      <Mascot pose="speaking" width={96} isMirrored={isRtl} />
       <View className="flex-1">
         <Card className="gap-1 px-4 py-3">{children}</Card>
       </View>

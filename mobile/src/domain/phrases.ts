@@ -53,6 +53,10 @@ export function countCodePoints(text: string): number {
   return [...text].length;
 }
 
+export function truncateText(text: string, maxCodePointCount: number): string {
+  return [...text].slice(0, maxCodePointCount).join('');
+}
+
 // PostgreSQL stores neither NUL nor an unpaired surrogate.
 const UNSTORABLE_CHARACTER = /[\0\p{Cs}]/gu;
 

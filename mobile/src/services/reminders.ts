@@ -2,6 +2,7 @@ import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 
 import type { ReminderSlot } from '@/domain/reminders';
+import { createTaskQueue } from '@/domain/taskQueue';
 
 /** Only the system settings can change `blocked`. */
 export type NotificationPermission = 'granted' | 'askable' | 'blocked';
@@ -62,13 +63,8 @@ async function replaceNotifications(reminders: Reminder[], channelName: string):
   }
 }
 
-let lastTask: Promise<void> = Promise.resolve();
-
-/** Runs tasks in order, so that a cancellation cannot overtake the scheduling before it. */
-function enqueueTask(task: () => Promise<void>): Promise<void> {
-  lastTask = lastTask.then(task, task);
-  return lastTask;
-}
+// A cancellation must not overtake the scheduling before it.
+const enqueueTask = createTaskQueue();
 
 export const deviceReminders: Reminders = {
   getPermission: async () => toPermission(await Notifications.getPermissionsAsync()),

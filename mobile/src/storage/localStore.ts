@@ -2,6 +2,7 @@ import { getLocalDate } from '@/domain/localDates';
 
 import type { TableName } from './migrations';
 import { runInTransaction, type SqlDatabase, type SqlValue } from './sqlDatabase';
+import { createTaskQueue } from '@/domain/taskQueue';
 
 export type StoreEnvironment = {
   createUuid(): string;
@@ -48,13 +49,7 @@ export function createLocalStore(
     ...environment,
     getAll: (sql, parameters = []) => database.getAll(sql, parameters),
   };
-  let lastTask: Promise<unknown> = Promise.resolve();
-
-  function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = lastTask.then(task);
-    lastTask = result.catch(() => undefined);
-    return result;
-  }
+  const enqueueTask = createTaskQueue();
 
   async function write<Result>(
     action: (transaction: Transaction) => Promise<Result>,

@@ -5,6 +5,7 @@ import { createClient } from '@/api/generated/client';
 import { addPhrase, openTestStore } from '@test/testStore';
 
 import { createSyncEngine } from './syncEngine';
+import { getSyncState } from './syncState';
 
 // These tests cover timing. test/sync covers the protocol, against the real server.
 async function startEngine() {
@@ -49,7 +50,7 @@ test('writes in quick succession sync by themselves, in one request', async () =
   await addPhrase(store, journeyId, { target: 'deux' });
   await jest.advanceTimersByTimeAsync(5000);
   expect(server.requestCount).toBe(1);
-  expect(engine.getStatus()).toEqual({ state: 'idle', pendingCount: 0, hasCompletedPull: true });
+  expect(engine.getStatus()).toEqual({ state: 'idle', pendingCount: 0 });
 });
 
 test('requests made during a sync share one more sync', async () => {
@@ -63,11 +64,12 @@ test('requests made during a sync share one more sync', async () => {
 });
 
 test('the first pull is not complete while pages remain', async () => {
-  const { server, engine } = await startEngine();
+  const { store, server, engine } = await startEngine();
   server.hasMore = true;
   engine.requestSync();
   await jest.advanceTimersByTimeAsync(35);
-  expect(engine.getStatus()).toMatchObject({ state: 'syncing', hasCompletedPull: false });
+  expect(engine.getStatus().state).toBe('syncing');
+  expect((await getSyncState(store)).hasCompletedPull).toBe(false);
 });
 
 test.each([429, 503])('status %i is retried with backoff until it succeeds', async (status) => {

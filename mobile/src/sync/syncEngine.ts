@@ -5,14 +5,12 @@ import type { LocalStore } from '@/storage/localStore';
 import { countQueuedOperations } from '@/storage/writeQueue';
 
 import { exchangeChanges } from './exchange';
-import { getSyncState } from './syncState';
+import { getRetryDelayMs } from '@/api/backoff';
 
 export type SyncStatus = {
   /** `offline` covers every failure that is retried, and lasts until an attempt succeeds. */
   state: 'idle' | 'syncing' | 'offline' | 'unauthorized';
   pendingCount: number;
-  /** Whether this device has ever downloaded the whole account. */
-  hasCompletedPull: boolean;
 };
 
 export type SyncEngine = {
@@ -34,21 +32,14 @@ export type SyncEngineOptions = {
 
 // Writes within this delay of each other share a request.
 const WRITE_DELAY_MS = 300;
-const FIRST_RETRY_DELAY_MS = 2000;
-const MAX_RETRY_DELAY_MS = 60_000;
-
-/** Exponential, with jitter so that devices do not all return at once after an outage. */
-function getRetryDelayMs(failureCount: number): number {
-  const delayMs = Math.min(MAX_RETRY_DELAY_MS, FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1));
-  return delayMs * (0.5 + Math.random() / 2);
-}
+const BACKOFF = { firstDelayMs: 2000, maxDelayMs: 60_000 };
 
 /** Syncs after each write and retries with backoff. Call `requestSync` at start and on reconnect. */
 export function createSyncEngine({ store, apiClient, onError }: SyncEngineOptions): SyncEngine {
   const listeners = new Set<(status: SyncStatus) => void>();
   const abortController = new AbortController();
   const { signal } = abortController;
-  let status: SyncStatus = { state: 'idle', pendingCount: 0, hasCompletedPull: false };
+  let status: SyncStatus = { state: 'idle', pendingCount: 0 };
   let failureCount = 0;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let currentRun: Promise<SyncStatus> = Promise.resolve(status);
@@ -61,13 +52,8 @@ export function createSyncEngine({ store, apiClient, onError }: SyncEngineOption
     listeners.forEach((listener) => listener(status));
   }
 
-  async function loadStoredStatus(): Promise<void> {
-    updateStatus(
-      await store.read(async (reader) => ({
-        pendingCount: await countQueuedOperations(reader),
-        hasCompletedPull: (await getSyncState(reader)).hasCompletedPull,
-      })),
-    );
+  async function loadPendingCount(): Promise<void> {
+    updateStatus({ pendingCount: await countQueuedOperations(store) });
   }
 
   function scheduleSync(delayMs: number): void {
@@ -88,17 +74,18 @@ export function createSyncEngine({ store, apiClient, onError }: SyncEngineOption
     if (!isAxiosError(error)) onError?.(error);
     failureCount += 1;
     updateStatus({ state: 'offline' });
-    scheduleSync(getRetryDelayMs(failureCount));
+    scheduleSync(getRetryDelayMs(failureCount, BACKOFF));
   }
 
   async function runSync(): Promise<SyncStatus> {
     cancelScheduledSync();
     if (status.state === 'idle') updateStatus({ state: 'syncing' });
     try {
-      for (let isComplete = false; !isComplete && !signal.aborted;) {
+      let isComplete = false;
+      while (!isComplete && !signal.aborted) {
         ({ isComplete } = await exchangeChanges(store, apiClient, signal));
         failureCount = 0;
-        await loadStoredStatus();
+        await loadPendingCount();
         updateStatus({ state: isComplete ? 'idle' : 'syncing' });
       }
       if (status.pendingCount > 0) scheduleSync(WRITE_DELAY_MS);
@@ -120,7 +107,7 @@ export function createSyncEngine({ store, apiClient, onError }: SyncEngineOption
   }
 
   async function handleQueueChange(): Promise<void> {
-    await loadStoredStatus();
+    await loadPendingCount();
     if (status.state === 'idle' && status.pendingCount > 0) scheduleSync(WRITE_DELAY_MS);
   }
 

@@ -89,13 +89,15 @@ export type MascotPose = keyof typeof POSES;
 interface MascotProps {
   pose?: MascotPose;
   width: number;
+  /** Turns a single bird, which faces right, to the left. */
+  isMirrored?: boolean;
 }
 
-export function Mascot({ pose = 'together', width }: MascotProps): ReactNode {
+export function Mascot({ pose = 'together', width, isMirrored = false }: MascotProps): ReactNode {
   const viewBoxWidth = pose === 'speaking' || pose === 'partnerSpeaking' ? 132 : 240;
   const viewBoxHeight = 170;
   return (
-    <View aria-hidden>
+    <View aria-hidden style={isMirrored && { transform: [{ scaleX: -1 }] }}>
       <Svg
         width={width}
         height={(width * viewBoxHeight) / viewBoxWidth}

@@ -30,9 +30,7 @@ export function CoachBubble({ children }: PropsWithChildren): ReactNode {
   const { isRtl } = useTheme();
   return (
     <View className="flex-row items-end gap-1">
-      <View style={{ transform: [{ scaleX: isRtl ? -1 : 1 }] }}>
-        <Mascot pose="speaking" width={48} />
-      </View>
+      <Mascot pose="speaking" width={48} isMirrored={isRtl} />
       <View
         className="shrink gap-1 rounded-card border-2 border-line bg-surface px-4 py-3"
         style={bubbleTails.start}

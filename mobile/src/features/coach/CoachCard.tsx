@@ -7,7 +7,7 @@ import { Text } from '@/components/Text';
 import type { Journey } from '@/domain/journeys';
 import { AskPartnerButton } from '@/features/partner/compose/AskPartnerButton';
 import { CardBadges } from '@/features/phrases/CardBadges';
-import { toNewPhrase } from '@/features/phrases/cardPhrase';
+import { getCardLanguages, toNewPhrase } from '@/features/phrases/cardPhrase';
 import { PhraseContent } from '@/features/phrases/PhraseContent';
 import { SaveToLogButton } from '@/features/phrases/SaveToLogButton';
 
@@ -18,11 +18,7 @@ interface CoachCardProps {
 
 export function CoachCard({ card, journey }: CoachCardProps): ReactNode {
   const phrase = toNewPhrase(card);
-  const languages = {
-    targetLang: card.targetLang,
-    baseLang: card.meaningLang,
-    tipLang: card.noteLang ?? undefined,
-  };
+  const languages = getCardLanguages(card);
   return (
     <Card>
       <View className="flex-row items-center gap-3">

@@ -1,13 +1,9 @@
-import { PHRASE_LIMITS } from '@/domain/phrases';
+import { PHRASE_LIMITS, truncateText } from '@/domain/phrases';
 
 const QUOTATION = /["“„«「]([^"“”«»「」\n]+)["”“»」]/g;
 
 function listQuotations(text: string): string[] {
   return [...text.matchAll(QUOTATION)].map(([, quotation = '']) => quotation.trim());
-}
-
-function truncateText(text: string, maxLength: number): string {
-  return [...text].slice(0, maxLength).join('');
 }
 
 /** Phrase Edit's initial text for a plain-text reply: a first guess that the user corrects. */

@@ -70,7 +70,6 @@ export function useThread(journeyId: string): QueryState<Thread> {
 
 export interface OlderExchangeLoader {
   load: () => void;
-  isLoading: boolean;
   hasFailed: boolean;
 }
 
@@ -91,7 +90,6 @@ export function useOlderExchanges(journeyId: string, thread: Thread): OlderExcha
     load: () => {
       if (thread.hasOlderExchanges && !isPending) mutate();
     },
-    isLoading: isPending,
     hasFailed: isError,
   };
 }

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useFormik } from 'formik';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
@@ -8,7 +8,7 @@ import { Card } from '@/components/Card';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { LeaveGuard } from '@/components/LeaveGuard';
 import { Screen } from '@/components/Screen';
-import { navigateBack, ScreenHeader } from '@/components/ScreenHeader';
+import { ScreenHeader } from '@/components/ScreenHeader';
 import { TextButton } from '@/components/TextButton';
 import { bindTextField, TextField } from '@/components/TextField';
 import type { Journey } from '@/domain/journeys';
@@ -16,13 +16,15 @@ import { NotFoundScreen } from '@/features/shell/NotFoundScreen';
 import { useFormat } from '@/i18n/useFormat';
 import { useAccountState } from '@/providers/accountContext';
 import { getChangedFields } from '@/storage/operations';
-import { showToast } from '@/stores/toastStore';
 
 import { CoachProfileFields } from './CoachProfileFields';
 import { DailyGoalField } from './DailyGoalField';
 import { toFormValues, toJourneyFields, validateFormValues } from './journeyFormValues';
 import { ReadOnlyNotice } from './ReadOnlyNotice';
 import { useUpdateJourney } from './useUpdateJourney';
+import { useLeaveWhen } from '@/components/useLeaveWhen';
+import { submitLongForm } from '@/components/submitLongForm';
+import { PartnerNameField } from './PartnerNameField';
 
 function JourneyForm({ journey }: { journey: Journey }): ReactNode {
   const { t } = useTranslation();
@@ -38,20 +40,7 @@ function JourneyForm({ journey }: { journey: Journey }): ReactNode {
       updateJourney(getChangedFields(toJourneyFields(initialValues), toJourneyFields(values))),
   });
 
-  // Navigates from an effect, so that LeaveGuard has been released first.
-  useEffect(() => {
-    if (isSuccess) {
-      navigateBack();
-    }
-  }, [isSuccess]);
-
-  function submitForm(): void {
-    // The invalid field may be scrolled out of view.
-    if (!form.isValid) {
-      showToast('error', t('phrases.checkFields'));
-    }
-    void form.submitForm();
-  }
+  useLeaveWhen(isSuccess);
 
   return (
     <Screen
@@ -62,18 +51,18 @@ function JourneyForm({ journey }: { journey: Journey }): ReactNode {
           subtitle={formatLanguageLabel(journey.targetLang)}
         />
       }
-      footer={<Button label={t('common.save')} isBusy={isPending} onPress={submitForm} />}
+      footer={
+        <Button
+          label={t('common.save')}
+          isBusy={isPending}
+          onPress={() => void submitLongForm(form)}
+        />
+      }
     >
       <ReadOnlyNotice journey={journey} />
       <Card className="gap-4 p-4">
         <TextField label={t('journeys.name')} {...bindTextField(form, 'name')} />
-        <TextField
-          label={t('onboarding.journey.partnerName')}
-          placeholder={t('common.optional')}
-          autoCapitalize="words"
-          autoCorrect={false}
-          {...bindTextField(form, 'partnerName')}
-        />
+        <PartnerNameField form={form} />
         <DailyGoalField
           value={form.values.dailyGoalMin}
           onChange={(goal) => void form.setFieldValue('dailyGoalMin', goal)}

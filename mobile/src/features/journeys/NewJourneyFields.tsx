@@ -3,11 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { bindTextField, TextField } from '@/components/TextField';
-
 import { DailyGoalField } from './DailyGoalField';
 import { LanguageField } from './LanguageField';
 import type { NewJourneyValues } from './useNewJourneyForm';
+import { PartnerNameField } from './PartnerNameField';
 
 export function NewJourneyFields({ form }: { form: FormikProps<NewJourneyValues> }): ReactNode {
   const { t } = useTranslation();
@@ -26,13 +25,7 @@ export function NewJourneyFields({ form }: { form: FormikProps<NewJourneyValues>
         error={errors.baseLang}
         onChange={(tag) => void form.setFieldValue('baseLang', tag)}
       />
-      <TextField
-        label={t('onboarding.journey.partnerName')}
-        placeholder={t('common.optional')}
-        autoCapitalize="words"
-        autoCorrect={false}
-        {...bindTextField(form, 'partnerName')}
-      />
+      <PartnerNameField form={form} />
       <DailyGoalField
         value={form.values.dailyGoalMin}
         onChange={(goal) => void form.setFieldValue('dailyGoalMin', goal)}

@@ -1,5 +1,5 @@
 import { Redirect, router } from 'expo-router';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
@@ -7,24 +7,20 @@ import { EmptyState } from '@/components/EmptyState';
 import { LeaveGuard } from '@/components/LeaveGuard';
 import { MascotPrompt } from '@/components/MascotPrompt';
 import { Screen } from '@/components/Screen';
-import { navigateBack, ScreenHeader } from '@/components/ScreenHeader';
+import { ScreenHeader } from '@/components/ScreenHeader';
 import { Text } from '@/components/Text';
 
 import { NewJourneyFields } from './NewJourneyFields';
 import { useJourneyLimit } from './useJourneyLimit';
 import { useNewJourneyForm } from './useNewJourneyForm';
+import { useLeaveWhen } from '@/components/useLeaveWhen';
 
 function NewJourneyForm(): ReactNode {
   const { t } = useTranslation();
   const [isCreated, setIsCreated] = useState(false);
   const { form, isSaving } = useNewJourneyForm(() => setIsCreated(true));
 
-  // Navigates from an effect, so that LeaveGuard has been released first.
-  useEffect(() => {
-    if (isCreated) {
-      navigateBack();
-    }
-  }, [isCreated]);
+  useLeaveWhen(isCreated);
 
   return (
     <Screen

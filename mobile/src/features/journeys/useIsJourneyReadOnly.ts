@@ -1,10 +1,6 @@
-import { listUsableJourneys } from '@/domain/journeys';
-import { useAccountState } from '@/providers/accountContext';
+import { useUsableJourneys } from './useUsableJourneys';
 
 /** True for an archived journey, and for one that a downgrade left over the plan's limit. */
 export function useIsJourneyReadOnly(journeyId: string): boolean {
-  const { journeys, entitlement } = useAccountState();
-  return !listUsableJourneys(journeys, entitlement.limits.journeys).some(
-    ({ id }) => id === journeyId,
-  );
+  return !useUsableJourneys().some(({ id }) => id === journeyId);
 }

@@ -10,6 +10,7 @@ import { validateName } from '@/i18n/validation';
 import { useAccount } from '@/providers/accountContext';
 import { createJourney } from '@/storage/journeys';
 import { useTheme } from '@/theme/useTheme';
+import { truncateText } from '@/domain/phrases';
 
 export interface NewJourneyValues {
   targetLang: string;
@@ -48,7 +49,7 @@ export function useNewJourneyForm(onCreated?: () => void): NewJourneyForm {
       const fullName = partnerName
         ? t('onboarding.journey.defaultName', { name: partnerName })
         : formatLanguageLabel(values.targetLang);
-      const name = [...fullName].slice(0, MAX_JOURNEY_NAME_LENGTH).join('');
+      const name = truncateText(fullName, MAX_JOURNEY_NAME_LENGTH);
       const journey = await createJourney(store, { ...values, partnerName, name });
       await selectJourney(store, journey.id);
     },

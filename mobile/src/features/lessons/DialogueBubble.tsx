@@ -47,9 +47,7 @@ export function DialogueBubble({
   const isOnRight = (speaker === 'learner') !== isRtl;
   return (
     <View className={`items-end gap-1 ${rowClassName}`}>
-      <View style={{ transform: [{ scaleX: isOnRight ? -1 : 1 }] }}>
-        <Mascot pose={pose} width={46} />
-      </View>
+      <Mascot pose={pose} width={46} isMirrored={isOnRight} />
       <View
         className={`shrink items-start rounded-card px-3.5 py-3 ${bubbleClassName}`}
         style={tail}

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LinkCard } from './LinkCard';
+import { LinkCard } from '@/components/LinkCard';
 
 export function DictionaryCard(): ReactNode {
   const { t } = useTranslation();

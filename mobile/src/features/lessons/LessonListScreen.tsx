@@ -3,8 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card } from '@/components/Card';
-import { Mascot } from '@/components/mascot/Mascot';
 import { ProgressBar } from '@/components/ProgressBar';
 import { QueryContent } from '@/components/QueryContent';
 import { Screen } from '@/components/Screen';
@@ -14,14 +12,14 @@ import { Text } from '@/components/Text';
 import type { Journey } from '@/domain/journeys';
 import { RequireJourney } from '@/features/journeys/RequireJourney';
 import { useFormat } from '@/i18n/useFormat';
-import { radii } from '@/theme/tokens';
 
 import { DictionaryCard } from './DictionaryCard';
 import { LessonCard } from './LessonCard';
-import { LinkCard } from './LinkCard';
+import { LinkCard } from '@/components/LinkCard';
 import { NoLessons } from './NoLessons';
 import { useLessonCatalog, type LessonCatalog, type LessonEntry } from './queries';
 import { OWN_SITUATION_STYLE } from './situations';
+import { MascotBanner } from '@/components/MascotBanner';
 
 function CourseBanner({
   journey,
@@ -35,23 +33,15 @@ function CourseBanner({
   const completedCount = lessons.filter(({ progress }) => progress?.isCompleted).length;
   const summary = t('lessons.list.completed', { done: completedCount, count: lessons.length });
   return (
-    <Card appearance="fill" radius={radii.banner}>
-      <View className="flex-row items-center gap-2">
-        <View className="flex-1 gap-0.5">
-          <Text variant="caption" color="on-fill" className="uppercase">
-            {formatLanguageLabel(journey.targetLang)}
-          </Text>
-          <Text variant="heading" color="on-fill">
-            {t('lessons.list.tagline')}
-          </Text>
-        </View>
-        <Mascot pose="togetherOnFill" width={104} />
-      </View>
+    <MascotBanner
+      caption={formatLanguageLabel(journey.targetLang)}
+      title={t('lessons.list.tagline')}
+    >
       <View className="gap-2 rounded-input bg-surface px-3.5 py-3">
         <Text variant="label">{summary}</Text>
         <ProgressBar ratio={completedCount / lessons.length} label={summary} />
       </View>
-    </Card>
+    </MascotBanner>
   );
 }
 

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useFormik } from 'formik';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
@@ -29,6 +29,7 @@ import { radii } from '@/theme/tokens';
 
 import { useCreateLesson } from './queries';
 import { WritingState } from './WritingState';
+import { useLeaveWhen } from '@/components/useLeaveWhen';
 
 const MAX_SITUATION_LENGTH = 1000;
 const IDEA_KEYS = ['grandmother', 'wedding', 'videoCall'] as const;
@@ -65,10 +66,7 @@ function NewLessonForm({ journey }: { journey: Journey }): ReactNode {
   const { mutate, variables, error, isPending, isSuccess } = useCreateLesson(journey.id);
   const isQuotaUsed = status?.remainingQuestions === 0;
 
-  // Navigates from an effect, so that LeaveGuard has been released first.
-  useEffect(() => {
-    if (isSuccess) router.replace(`/lessons/${variables.lessonId}`);
-  }, [isSuccess, variables]);
+  useLeaveWhen(isSuccess, () => router.replace(`/lessons/${variables?.lessonId}`));
 
   const form = useFormik({
     initialValues: { situation: '' },

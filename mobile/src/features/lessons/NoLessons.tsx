@@ -7,7 +7,7 @@ import type { Journey } from '@/domain/journeys';
 import { useFormat } from '@/i18n/useFormat';
 
 import { DictionaryCard } from './DictionaryCard';
-import { LinkCard } from './LinkCard';
+import { LinkCard } from '@/components/LinkCard';
 
 interface NoLessonsProps {
   journey: Journey;

@@ -10,7 +10,7 @@ import { SlideIn } from '@/components/SlideIn';
 import { Text } from '@/components/Text';
 import type { Journey } from '@/domain/journeys';
 import { CardBadges } from '@/features/phrases/CardBadges';
-import { toNewPhrase } from '@/features/phrases/cardPhrase';
+import { getCardLanguages, toNewPhrase } from '@/features/phrases/cardPhrase';
 import { PhraseContent } from '@/features/phrases/PhraseContent';
 import { GameFrame } from '@/features/practice/frame/GameFrame';
 import { useAnnouncement } from '@/components/useAnnouncement';
@@ -39,11 +39,7 @@ export function PhraseStep({
 }: PhraseStepProps): ReactNode {
   const { t } = useTranslation();
   const position = t('lessons.phrase.position', { number: phraseIndex + 1, total: phraseCount });
-  const languages = {
-    targetLang: phrase.targetLang,
-    baseLang: phrase.meaningLang,
-    tipLang: phrase.noteLang ?? undefined,
-  };
+  const languages = getCardLanguages(phrase);
   useAnnouncement(position);
   useAutoPlay(phrase.target, phrase.targetLang);
 

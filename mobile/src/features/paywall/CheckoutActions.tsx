@@ -62,7 +62,9 @@ export function CheckoutActions({
       <TextButton
         label={t('paywall.restore')}
         tone="premium"
-        onPress={() => checkout.isPending || checkout.mutate({ action: 'restore' })}
+        onPress={() => {
+          if (!checkout.isPending) checkout.mutate({ action: 'restore' });
+        }}
       />
     </>
   );

@@ -1,45 +1,20 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
-import { Mascot } from '@/components/mascot/Mascot';
 import { QueryContent } from '@/components/QueryContent';
 import { Screen } from '@/components/Screen';
 import { navigateBack, ScreenHeader } from '@/components/ScreenHeader';
-import { Text } from '@/components/Text';
 import { useAccountState } from '@/providers/accountContext';
 import type { PlanId } from '@/services/billing';
-import { radii } from '@/theme/tokens';
 
 import { CheckoutActions } from './CheckoutActions';
 import { LimitComparison } from './LimitComparison';
 import { PlanCards } from './PlanCards';
 import { useCheckout, usePlanOffer } from './useBilling';
 import { usePlanStatus } from './usePlanStatus';
-
-function PremiumBanner({ title, detail }: { title: string; detail: string }): ReactNode {
-  return (
-    <Card
-      appearance="fill"
-      tone="premium"
-      radius={radii.banner}
-      className="flex-row items-center gap-1 p-4"
-    >
-      <View className="flex-1 gap-1">
-        <Text role="heading" variant="heading" color="on-fill">
-          {title}
-        </Text>
-        <Text variant="small" color="on-fill">
-          {detail}
-        </Text>
-      </View>
-      <Mascot width={116} />
-    </Card>
-  );
-}
+import { MascotBanner } from '@/components/MascotBanner';
 
 function PurchaseSuccess(): ReactNode {
   const { t } = useTranslation();
@@ -65,6 +40,7 @@ export function PaywallScreen(): ReactNode {
     return <PurchaseSuccess />;
   }
   const pitch = { title: t('paywall.headline'), detail: t('paywall.pitch') };
+  const { title, detail } = isFree ? pitch : planStatus;
   return (
     <Screen
       header={<ScreenHeader title={t('paywall.title')} />}
@@ -79,7 +55,7 @@ export function PaywallScreen(): ReactNode {
         )
       }
     >
-      <PremiumBanner {...(isFree ? pitch : planStatus)} />
+      <MascotBanner tone="premium" title={title} message={detail} />
       <QueryContent query={offerQuery} skeletonHeights={[76, 76, 320]}>
         {(offer) => (
           <>

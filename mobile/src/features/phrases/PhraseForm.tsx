@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import { useFormik } from 'formik';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { LeaveGuard } from '@/components/LeaveGuard';
 import { Screen } from '@/components/Screen';
-import { navigateBack, ScreenHeader } from '@/components/ScreenHeader';
+import { ScreenHeader } from '@/components/ScreenHeader';
 import { SectionHeader } from '@/components/SectionHeader';
 import { bindTextField, TextField } from '@/components/TextField';
 import type { Journey } from '@/domain/journeys';
@@ -17,6 +17,8 @@ import { showToast } from '@/stores/toastStore';
 
 import { DeletePhraseButton } from './DeletePhraseButton';
 import { toFormValues, toPhraseText, validateFormValues } from './phraseFormValues';
+import { useLeaveWhen } from '@/components/useLeaveWhen';
+import { submitLongForm } from '@/components/submitLongForm';
 
 type SaveResult = CreatePhraseResult | UpdatePhraseResult;
 
@@ -41,14 +43,8 @@ export function PhraseForm({
   const { targetLang, baseLang } = journey;
   const [outcome, setOutcome] = useState<'saved' | 'deleted' | null>(null);
 
-  // Navigates from an effect, so that LeaveGuard has been released first.
-  useEffect(() => {
-    if (outcome === 'saved') {
-      navigateBack();
-    } else if (outcome === 'deleted') {
-      router.dismissTo('/log');
-    }
-  }, [outcome]);
+  useLeaveWhen(outcome === 'saved');
+  useLeaveWhen(outcome === 'deleted', () => router.dismissTo('/log'));
 
   const form = useFormik({
     initialValues: toFormValues(initialText),
@@ -66,14 +62,6 @@ export function PhraseForm({
       }),
   });
 
-  async function submitForm(): Promise<void> {
-    // The invalid field may be scrolled out of view.
-    if (Object.keys(validateFormValues(form.values)).length > 0) {
-      showToast('error', t('phrases.checkFields'));
-    }
-    await form.submitForm();
-  }
-
   const header = (
     <ScreenHeader title={t(phraseId ? 'phrases.editTitle' : 'phrases.newTitle')}>
       {phraseId && (
@@ -87,7 +75,11 @@ export function PhraseForm({
       layout="form"
       header={header}
       footer={
-        <Button label={t('common.save')} isBusy={isSaving} onPress={() => void submitForm()} />
+        <Button
+          label={t('common.save')}
+          isBusy={isSaving}
+          onPress={() => void submitLongForm(form)}
+        />
       }
     >
       <TextField

@@ -1,5 +1,6 @@
 import type { PhraseCard } from '@/api/generated';
 import type { NewPhrase } from '@/storage/phrases';
+import type { PhraseLanguages } from './PhraseContent';
 
 /** The phrase that saving a coach, lesson or dictionary card adds to the log. */
 export function toNewPhrase(card: PhraseCard): NewPhrase {
@@ -12,5 +13,13 @@ export function toNewPhrase(card: PhraseCard): NewPhrase {
     exampleMeaning: card.exampleMeaning,
     tip: card.note,
     source: card.origin === 'dictionary' ? 'dictionary' : 'coach',
+  };
+}
+
+export function getCardLanguages(card: PhraseCard): PhraseLanguages & { tipLang?: string } {
+  return {
+    targetLang: card.targetLang,
+    baseLang: card.meaningLang,
+    tipLang: card.noteLang ?? undefined,
   };
 }

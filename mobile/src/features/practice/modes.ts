@@ -11,7 +11,7 @@ export const GAME_MODES = ['daily', 'flashcards', 'match', 'speed', 'typing', 'p
 export type GameMode = (typeof GAME_MODES)[number];
 export type HubMode = Exclude<PracticeMode, 'challenge'>;
 
-export const MODE_STYLES: Record<HubMode, { icon: IconName; tone: Tone }> = {
+export const MODE_STYLES: Record<PracticeMode, { icon: IconName; tone: Tone }> = {
   daily: { icon: 'calendar-check', tone: 'info' },
   flashcards: { icon: 'clone', tone: 'primary' },
   match: { icon: 'shuffle', tone: 'info' },
@@ -19,6 +19,7 @@ export const MODE_STYLES: Record<HubMode, { icon: IconName; tone: Tone }> = {
   typing: { icon: 'keyboard', tone: 'premium' },
   puzzle: { icon: 'table-cells', tone: 'primary' },
   voice: { icon: 'microphone', tone: 'partner' },
+  challenge: { icon: 'trophy', tone: 'partner' },
 };
 
 /** Why a mode cannot be played. */

@@ -8,23 +8,11 @@ import { Card } from '@/components/Card';
 import { ProgressBar } from '@/components/ProgressBar';
 import { QueryContent } from '@/components/QueryContent';
 import { Text } from '@/components/Text';
-import type { PracticeMode } from '@/domain/sessions';
 import { useFormat } from '@/i18n/useFormat';
 import type { ModeAccuracy } from '@/storage/progress';
-import type { Tone } from '@/theme/tokens';
 
 import { useModeAccuracy } from './queries';
-
-const MODE_TONES: Record<PracticeMode, Tone> = {
-  daily: 'info',
-  flashcards: 'primary',
-  match: 'info',
-  speed: 'streak',
-  typing: 'premium',
-  puzzle: 'primary',
-  voice: 'partner',
-  challenge: 'partner',
-};
+import { MODE_STYLES } from '@/features/practice/modes';
 
 function AccuracyRow({ mode, correct, total }: ModeAccuracy): ReactNode {
   const { t } = useTranslation();
@@ -37,7 +25,7 @@ function AccuracyRow({ mode, correct, total }: ModeAccuracy): ReactNode {
         {modeName}
       </Text>
       <View className="flex-1">
-        <ProgressBar ratio={ratio} label={modeName} tone={MODE_TONES[mode]} />
+        <ProgressBar ratio={ratio} label={modeName} tone={MODE_STYLES[mode].tone} />
       </View>
       <View className="min-w-11 items-end">
         <Text variant="label">{formatPercent(ratio)}</Text>

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
-import { Chip } from '@/components/Chip';
 import { QueryContent } from '@/components/QueryContent';
 import { Text } from '@/components/Text';
 import { addDaysToDate } from '@/domain/localDates';
 
 import { BarChart } from './BarChart';
 import { usePracticeDays } from './queries';
+import { ChipGroup } from '@/components/ChoiceChips';
 
 const PERIODS = ['week', 'month'] as const;
 const DAY_COUNTS = { week: 7, month: 30 };
@@ -32,17 +32,12 @@ export function XpCard({ journeyId, today }: { journeyId: string; today: string 
             {month.data && t('progress.xpTotal', { xp: totalXp })}
           </Text>
         </View>
-        <View role="radiogroup" aria-label={t('progress.xpPerDay')} className="flex-row gap-1.5">
-          {PERIODS.map((choice) => (
-            <Chip
-              key={choice}
-              role="radio"
-              label={t(`progress.${choice}`)}
-              isSelected={choice === period}
-              onPress={() => setPeriod(choice)}
-            />
-          ))}
-        </View>
+        <ChipGroup
+          label={t('progress.xpPerDay')}
+          choices={PERIODS.map((value) => ({ value, label: t(`progress.${value}`) }))}
+          value={period}
+          onChange={setPeriod}
+        />
       </View>
       <QueryContent query={month} skeletonHeights={[162]}>
         {() => (

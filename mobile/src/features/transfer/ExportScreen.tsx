@@ -15,12 +15,11 @@ import { Text } from '@/components/Text';
 import type { Journey } from '@/domain/journeys';
 import { useFormat } from '@/i18n/useFormat';
 import { useAccount, useAccountState } from '@/providers/accountContext';
-import { useLocalQuery } from '@/providers/queries';
-import { getPhraseCounts } from '@/storage/phraseQueries';
 import { useIsOnline } from '@/stores/networkStore';
 
 import { buildJourneyFile, fetchAccountFile } from './exportFiles';
 import { ExportRow } from './ExportRow';
+import { usePhraseCounts } from '@/features/phrases/queries';
 
 function JourneyExport({ initialJourney }: { initialJourney: Journey }): ReactNode {
   const { t } = useTranslation();
@@ -29,9 +28,7 @@ function JourneyExport({ initialJourney }: { initialJourney: Journey }): ReactNo
   const { journeys } = useAccountState();
   const [journey, setJourney] = useState(initialJourney);
   const [isChoosing, setIsChoosing] = useState(false);
-  const counts = useLocalQuery(['exportCounts', journey.id], ['phrases'], (reader) =>
-    getPhraseCounts(reader, journey.id),
-  );
+  const counts = usePhraseCounts(journey.id);
 
   return (
     <>

@@ -4,19 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { VoiceScenario } from '@/api/generated';
-import { Card, PressableCard } from '@/components/Card';
 import { Icon } from '@/components/Icon';
-import { IconTile } from '@/components/IconTile';
-import { Mascot } from '@/components/mascot/Mascot';
 import { Notice } from '@/components/Notice';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Text } from '@/components/Text';
 import type { Journey } from '@/domain/journeys';
 import { SITUATION_STYLES } from '@/features/lessons/situations';
-import { radii } from '@/theme/tokens';
 
 import { useCharacterNames } from './useCharacterNames';
 import { useMicrophoneAccess } from './useMicrophoneAccess';
+import { LinkCard } from '@/components/LinkCard';
+import { MascotBanner } from '@/components/MascotBanner';
 
 interface ScenarioCardProps {
   scenario: VoiceScenario;
@@ -30,45 +28,27 @@ function ScenarioCard({ scenario, journey, onPress }: ScenarioCardProps): ReactN
   const characterNames = useCharacterNames(journey);
   const cast = scenario.characters.map((character) => characterNames[character]).join(' · ');
   return (
-    <PressableCard
-      label={`${title}, ${cast}`}
+    <LinkCard
+      {...SITUATION_STYLES[scenario.situationId]}
+      iconAppearance="tint"
+      title={title}
+      description={cast}
       onPress={onPress}
-      className="flex-row items-center gap-3 p-3"
-    >
-      <IconTile {...SITUATION_STYLES[scenario.situationId]} />
-      <View className="flex-1">
-        <Text variant="cardTitle">{title}</Text>
-        <Text variant="small" color="muted">
-          {cast}
-        </Text>
-      </View>
-      <Icon name="chevron-right" size={14} color="muted" />
-    </PressableCard>
+    />
   );
 }
 
 function Banner({ remainingMinutes }: { remainingMinutes: number }): ReactNode {
   const { t } = useTranslation();
   return (
-    <Card appearance="fill" radius={radii.banner}>
-      <View className="flex-row items-center gap-2">
-        <View className="flex-1 gap-1">
-          <Text variant="heading" color="on-fill">
-            {t('voice.picker.title')}
-          </Text>
-          <Text variant="small" color="on-fill">
-            {t('voice.picker.message')}
-          </Text>
-        </View>
-        <Mascot pose="togetherOnFill" width={108} />
-      </View>
+    <MascotBanner title={t('voice.picker.title')} message={t('voice.picker.message')}>
       <View className="flex-row items-center gap-2 self-start rounded-tile bg-white px-3 py-1.5">
         <Icon name="microphone" size={13} color="on-fill" />
         <Text variant="label" color="on-fill" className="shrink">
           {t('voice.minutesLeft', { count: remainingMinutes })}
         </Text>
       </View>
-    </Card>
+    </MascotBanner>
   );
 }
 

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useFormik } from 'formik';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { sendItem, type NewItem } from '@/api/generated';
@@ -8,7 +8,7 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { LeaveGuard } from '@/components/LeaveGuard';
 import { Screen } from '@/components/Screen';
-import { navigateBack, ScreenHeader } from '@/components/ScreenHeader';
+import { ScreenHeader } from '@/components/ScreenHeader';
 import { useRecorder } from '@/features/recordings/useRecorder';
 import { useAccountState } from '@/providers/accountContext';
 import { showToast } from '@/stores/toastStore';
@@ -20,6 +20,7 @@ import { SendButton } from './SendButton';
 import { TypeTiles } from './TypeTiles';
 import { useDelivery } from './useDelivery';
 import { useTypedPhraseForm } from './TypedPhraseFields';
+import { useLeaveWhen } from '@/components/useLeaveWhen';
 
 interface ComposeFormProps {
   initialDraft: Draft;
@@ -48,12 +49,7 @@ export function ComposeForm({ initialDraft, partnerName }: ComposeFormProps): Re
     resetForm();
   });
 
-  // Navigates from an effect, so that LeaveGuard has been released first.
-  useEffect(() => {
-    if (delivery.isSuccess) {
-      navigateBack();
-    }
-  }, [delivery.isSuccess]);
+  useLeaveWhen(delivery.isSuccess);
 
   function changeType(newType: ComposeType): void {
     void recorder.stop();

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { PressableCard } from '@/components/Card';
 import { Icon } from '@/components/Icon';
@@ -9,9 +9,7 @@ import { Text } from '@/components/Text';
 import { useAccountState } from '@/providers/accountContext';
 
 import { COMPOSE_TYPES, ITEM_TYPE_STYLES, type ComposeType } from '../itemTypes';
-
-/** In points at the default font size. Below it, four labels do not fit in one row. */
-const MIN_SINGLE_ROW_WIDTH = 360;
+import { useIsNarrow } from '@/components/useIsNarrow';
 
 interface TypeTilesProps {
   /** Makes the tiles a radio group. */
@@ -22,8 +20,7 @@ interface TypeTilesProps {
 export function TypeTiles({ selectedType, onPress }: TypeTilesProps): ReactNode {
   const { t } = useTranslation();
   const { limits } = useAccountState().entitlement;
-  const { width, fontScale } = useWindowDimensions();
-  const isSingleRow = width / fontScale >= MIN_SINGLE_ROW_WIDTH;
+  const isNarrow = useIsNarrow();
   return (
     <View role={selectedType && 'radiogroup'} className="flex-row flex-wrap gap-2">
       {COMPOSE_TYPES.map((type) => {
@@ -38,7 +35,7 @@ export function TypeTiles({ selectedType, onPress }: TypeTilesProps): ReactNode 
             aria-checked={selectedType && type === selectedType}
             appearance={type === selectedType ? 'tint' : 'surface'}
             tone={tone}
-            containerClassName={isSingleRow ? 'flex-1' : 'grow basis-2/5'}
+            containerClassName={isNarrow ? 'grow basis-2/5' : 'flex-1'}
             className="items-center gap-1 px-0.5 py-2.5"
             onPress={() => onPress(type)}
           >

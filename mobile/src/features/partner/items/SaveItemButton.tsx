@@ -17,8 +17,9 @@ import type { Appearance } from '@/theme/surfaces';
 
 import { changeItem } from '../mailbox/mailboxSync';
 import { planSave } from './receivedPhrases';
-import { useItemJourney, useUsableJourneys } from './useItemJourney';
+import { useItemJourney } from './useItemJourney';
 import { useItemText } from './useItemText';
+import { useUsableJourneys } from '@/features/journeys/useUsableJourneys';
 
 interface SaveItemButtonProps {
   item: Item;

@@ -7,7 +7,6 @@ import { View } from 'react-native';
 
 import type { ItemPage } from '@/api/generated';
 import { Button } from '@/components/Button';
-import { Chip } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
 import { Notice } from '@/components/Notice';
 import { QueryContent } from '@/components/QueryContent';
@@ -22,6 +21,7 @@ import { usePartnerLink } from '../link/queries';
 import { openCompose } from '../routes';
 import { fetchOlderItems, MAILBOX_NAMES, type MailboxName } from './mailboxSync';
 import { useMailbox } from './queries';
+import { ChipGroup } from '@/components/ChoiceChips';
 
 const MAILBOX_ICONS = { inbox: 'inbox', sent: 'paper-plane' };
 
@@ -69,7 +69,9 @@ function ItemList({ name, page }: { name: MailboxName; page: ItemPage }): ReactN
           <ItemCard key={item.id} item={item} mailbox={name} />
         </View>
       )}
-      onEndReached={() => page.hasMore && !older.isPending && older.mutate()}
+      onEndReached={() => {
+        if (page.hasMore && !older.isPending) older.mutate();
+      }}
       ListFooterComponent={page.hasMore ? footer : null}
       showsVerticalScrollIndicator={false}
       maintainVisibleContentPosition={{ disabled: true }}
@@ -85,18 +87,16 @@ export function MailboxScreen(): ReactNode {
   return (
     <Screen layout="fixed" header={<ScreenHeader title={t('partner.mailbox.title')} />}>
       <View className="flex-1 gap-3 px-4">
-        <View role="radiogroup" aria-label={t('partner.mailbox.title')} className="flex-row gap-2">
-          {MAILBOX_NAMES.map((chipName) => (
-            <Chip
-              key={chipName}
-              role="radio"
-              icon={MAILBOX_ICONS[chipName]}
-              label={t(`partner.mailbox.${chipName}`)}
-              isSelected={chipName === name}
-              onPress={() => router.setParams({ mailbox: chipName })}
-            />
-          ))}
-        </View>
+        <ChipGroup
+          label={t('partner.mailbox.title')}
+          choices={MAILBOX_NAMES.map((value) => ({
+            value,
+            icon: MAILBOX_ICONS[value],
+            label: t(`partner.mailbox.${value}`),
+          }))}
+          value={name}
+          onChange={(value) => router.setParams({ mailbox: value })}
+        />
         <QueryContent query={query}>
           {(page) => <ItemList key={name} name={name} page={page} />}
         </QueryContent>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { PressableCard } from '@/components/Card';
 import { Icon } from '@/components/Icon';
@@ -9,9 +9,7 @@ import { Text } from '@/components/Text';
 import { radii } from '@/theme/tokens';
 
 import { MODE_STYLES, type HubMode } from '../modes';
-
-/** Below this width, at the default font size, a long title does not fit half of it. */
-const MIN_TWO_COLUMN_WIDTH = 360;
+import { useIsNarrow } from '@/components/useIsNarrow';
 
 export interface ModeTileProps {
   mode: HubMode;
@@ -19,11 +17,6 @@ export interface ModeTileProps {
   detail: string;
   status: 'available' | 'disabled' | 'locked';
   onPress: () => void;
-}
-
-function useIsNarrow(): boolean {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < MIN_TWO_COLUMN_WIDTH;
 }
 
 function useTileLabels({ mode, detail }: ModeTileProps): { title: string; label: string } {

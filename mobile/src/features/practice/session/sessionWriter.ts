@@ -10,6 +10,7 @@ import {
 } from '@/storage/sessions';
 
 import type { SessionAnswer } from './sessionAnswers';
+import { createTaskQueue } from '@/domain/taskQueue';
 
 /** Stores one session. A call need not wait for the previous one: they are applied in order. */
 export interface SessionWriter {
@@ -23,19 +24,17 @@ export function openSessionWriter(
   newSession: NewSession,
   getActiveMs: () => number,
 ): SessionWriter {
-  const pendingSessionId = startSession(store, newSession);
-  let lastTask: Promise<unknown> = pendingSessionId.catch(() => undefined);
+  const enqueueTask = createTaskQueue();
+  const pendingSessionId = enqueueTask(() => startSession(store, newSession));
   let lastAnswer: RecordedAnswer | null = null;
 
-  function enqueueTask<Result>(task: (sessionId: string) => Promise<Result>): Promise<Result> {
-    const result = lastTask.then(() => pendingSessionId).then(task);
-    lastTask = result.catch(() => undefined);
-    return result;
+  function enqueueWrite<Result>(write: (sessionId: string) => Promise<Result>): Promise<Result> {
+    return enqueueTask(() => pendingSessionId.then(write));
   }
 
   return {
     writeAnswer: ({ isCorrect, phrase, grade = null }) =>
-      enqueueTask(async (sessionId) => {
+      enqueueWrite(async (sessionId) => {
         // If this write fails, an undo must not take back the answer before it.
         lastAnswer = null;
         lastAnswer = await recordAnswer(store, sessionId, {
@@ -45,14 +44,14 @@ export function openSessionWriter(
         });
       }),
     undoLastAnswer: () =>
-      enqueueTask(async () => {
+      enqueueWrite(async () => {
         if (lastAnswer) {
           await undoAnswer(store, lastAnswer);
           lastAnswer = null;
         }
       }),
     end: (isFinished) =>
-      enqueueTask((sessionId) =>
+      enqueueWrite((sessionId) =>
         endSession(store, sessionId, { isFinished, activeSeconds: getActiveMs() / 1000 }),
       ),
   };

@@ -1,29 +1,37 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { PressableCard } from '@/components/Card';
-import { Icon, type IconName } from '@/components/Icon';
-import { IconTile } from '@/components/IconTile';
-import { Text } from '@/components/Text';
+import { PressableCard } from './Card';
+import { Icon, type IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
 import type { Tone } from '@/theme/tokens';
 
 interface LinkCardProps {
   icon: IconName;
   tone: Tone;
+  iconAppearance?: 'fill' | 'tint';
   title: string;
   description: string;
   onPress: () => void;
 }
 
-/** A card among the lessons that leads to something other than a lesson. */
-export function LinkCard({ icon, tone, title, description, onPress }: LinkCardProps): ReactNode {
+/** A card that opens another screen. */
+export function LinkCard({
+  icon,
+  tone,
+  iconAppearance = 'fill',
+  title,
+  description,
+  onPress,
+}: LinkCardProps): ReactNode {
   return (
     <PressableCard
       label={`${title}, ${description}`}
       onPress={onPress}
       className="flex-row items-center gap-3 p-3.5"
     >
-      <IconTile icon={icon} tone={tone} appearance="fill" size={54} />
+      <IconTile icon={icon} tone={tone} appearance={iconAppearance} size={54} />
       <View className="flex-1 gap-0.5">
         <Text variant="cardTitle">{title}</Text>
         <Text variant="small" color="muted">
