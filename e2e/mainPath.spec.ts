@@ -9,6 +9,7 @@ import {
   signInWithTestLogin,
   test,
 } from './support/fixtures';
+import { enterName, startJourney } from './support/onboarding';
 
 test('a phrase goes from the coach to flashcards and to a second device', async ({
   page,
@@ -21,13 +22,8 @@ test('a phrase goes from the coach to flashcards and to a second device', async 
   );
   await signInWithTestLogin(page, 'New account');
   const { user } = await (await sessionResponse).json();
-  await page.getByLabel('Your first name').fill('Sam');
-  await press(page, 'Continue');
-  await press(page, /^I want to learn/);
-  await page.getByLabel('Search languages').fill('Japanese');
-  await page.getByRole('radio', { name: /^Japanese/ }).click();
-  await page.getByLabel("Your partner's first name").fill('Yuki');
-  await press(page, 'Start learning');
+  await enterName(page, 'Sam');
+  await startJourney(page, 'Japanese', 'Yuki');
 
   await openTab(page, 'Coach');
   await page.getByLabel('Your question').fill('How do I say I miss you?');

@@ -178,3 +178,58 @@ test('acceptance 12: a denied microphone shows the settings notice', async ({ pa
   await expect(page.getByRole('button', { name: 'Open settings' })).toBeVisible();
   await checkScreen(page, 'voice-permission-denied');
 });
+
+test('a device without a microphone is told so', async ({ page }) => {
+  await page.addInitScript(() => {
+    navigator.mediaDevices.enumerateDevices = async () => [];
+  });
+  await signInWithJourney(page, { isPremium: true });
+
+  await openVoice(page);
+
+  await expect(page.getByRole('button', { name: 'Check again' })).toBeVisible();
+  await checkScreen(page, 'voice-no-microphone');
+});
+
+test('a server without voice services offers the lessons', async ({ page }) => {
+  // The dev server always has its scripted voice services.
+  await page.route('**/voice/status?*', async (route) => {
+    const status = await (await route.fetch()).json();
+    await route.fulfill({ json: { ...status, isConfigured: false } });
+  });
+  await signInWithJourney(page, { isPremium: true });
+
+  await openVoice(page);
+
+  await expect(getText(page, /^Voice conversations aren't switched on/)).toBeVisible();
+  await checkScreen(page, 'voice-not-configured');
+});
+
+test('a language that cannot be transcribed is named', async ({ page }) => {
+  await signInWithJourney(page, { isPremium: true }, { targetLang: 'am' });
+
+  await openVoice(page);
+
+  await expect(getText(page, /^We can't understand spoken Amharic yet/)).toBeVisible();
+  await checkScreen(page, 'voice-language-unsupported');
+});
+
+test('a recording without words asks for another', async ({ page }) => {
+  // Chromium's fake microphone always beeps, so the server's answer to silence is stubbed.
+  await page.routeWebSocket(/\/voice\?/, (route) => {
+    const server = route.connectToServer();
+    route.onMessage((message) => {
+      if (typeof message === 'string') server.send(message);
+      else route.send(JSON.stringify({ type: 'turn_failed', code: 'voice_no_speech' }));
+    });
+  });
+  await signInWithJourney(page, { isPremium: true });
+  await openVoice(page);
+  await startDinner(page);
+
+  await holdTalkButton(page);
+  await page.mouse.up();
+
+  await expect(getText(page, /^We didn't hear any words/)).toBeVisible();
+  await checkScreen(page, 'voice-silence');
+});

@@ -15,7 +15,7 @@ const EXPECTED_LOG =
 
 interface Fixtures {
   /** Opens a page on a new device. `page` is the first device. */
-  openDevice: () => Promise<Page>;
+  openDevice: (options?: { timezoneId: string }) => Promise<Page>;
 }
 
 /** Every test also fails if any of its devices logs a console error or warning. */
@@ -23,8 +23,8 @@ export const test = base.extend<Fixtures>({
   openDevice: async ({ browser }, provide) => {
     const pages: Page[] = [];
     const problems: string[] = [];
-    await provide(async () => {
-      const context = await browser.newContext({ permissions: ['microphone'] });
+    await provide(async (options) => {
+      const context = await browser.newContext({ permissions: ['microphone'], ...options });
       await installVoices(context);
       const page = await context.newPage();
       page.on('pageerror', (error) => problems.push(error.stack ?? error.message));
