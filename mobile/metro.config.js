@@ -1,7 +1,6 @@
-const { getDefaultConfig } = require('expo/metro-config');
-const { withNativeWind } = require('nativewind/metro');
+const { getSentryExpoConfig } = require('@sentry/react-native/metro');
 
-module.exports = withNativeWind(getDefaultConfig(__dirname), {
-  input: './global.css',
-  inlineRem: 16,
-});
+const { withSharedOptions } = require('./metro.shared');
+
+// Expo's default configuration, plus the debug ids that match a crash report to its source map.
+module.exports = withSharedOptions(getSentryExpoConfig(__dirname, { includeWebReplay: false }));

@@ -1,10 +1,12 @@
-import { formatInTimeZone, fromZonedTime } from 'date-fns-tz';
+import { formatISO } from 'date-fns/formatISO';
+import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
+import { toZonedTime } from 'date-fns-tz/toZonedTime';
 
 export const MILLISECONDS_PER_DAY = 24 * 60 * 60 * 1000;
 
 /** The calendar date of `instant` in `timeZone`, as YYYY-MM-DD. */
 export function getLocalDate(instant: Date, timeZone: string): string {
-  return formatInTimeZone(instant, timeZone, 'yyyy-MM-dd');
+  return formatISO(toZonedTime(instant, timeZone), { representation: 'date' });
 }
 
 /** Calendar arithmetic in UTC, where no day is shortened by daylight saving. */

@@ -1,5 +1,5 @@
-import { format } from 'date-fns/format';
-import { parse } from 'date-fns/parse';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Switch, View } from 'react-native';
@@ -66,8 +66,8 @@ function TimeRow({ time }: { time: string }): ReactNode {
           mode="time"
           label={t('settings.reminders.time')}
           locale={locale}
-          value={parse(time, TIME_FORMAT, new Date())}
-          onChange={(value) => saveTime(format(value, TIME_FORMAT))}
+          value={parseISO(`${lightFormat(new Date(), 'yyyy-MM-dd')}T${time}`)}
+          onChange={(value) => saveTime(lightFormat(value, TIME_FORMAT))}
           onClose={() => setIsPicking(false)}
         />
       )}
