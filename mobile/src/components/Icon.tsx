@@ -9,6 +9,11 @@ export type IconName = string;
 
 const DIRECTIONAL_ICON = /(chevron|arrow|angle|delete)-(left|right)/;
 
+const SOLID_FONT_FAMILY: string = FontAwesome6.getFontFamily('solid');
+
+/** For the launch to load: an icon that mounts before its font renders empty, and then again. */
+export const ICON_FONT = { [SOLID_FONT_FAMILY]: FontAwesome6.font[SOLID_FONT_FAMILY] };
+
 interface IconProps {
   name: IconName;
   size?: number;

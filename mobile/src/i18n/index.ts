@@ -4,6 +4,7 @@ import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import { CATALOG_LOADERS, type Messages } from './catalogs';
+import { getNumberFormat } from './intlFormats';
 import type { UiLocale } from './uiLocales';
 
 declare module 'i18next' {
@@ -22,6 +23,11 @@ void i18n.use(initReactI18next).init({
   // React Native renders text, never markup.
   interpolation: { escapeValue: false },
 });
+
+// The built-in formatter constructs an Intl.NumberFormat for each distinct value.
+i18n.services.formatter?.add('number', (value, locale = 'en') =>
+  getNumberFormat(locale).format(value),
+);
 
 export function applyLocale(locale: UiLocale): void {
   if (!i18n.hasResourceBundle(locale, 'translation')) {

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 
 import { useTheme } from '@/theme/useTheme';
 
+import { getDateFormat, getNumberFormat } from './intlFormats';
 import { capitalizeName, getLanguageName } from './languageNames';
 
 // Hermes does not document dateStyle and timeStyle as supported on Android.
@@ -24,12 +25,10 @@ export function useFormat(): Formatters {
   const { locale } = useTheme();
   return useMemo(
     () => ({
-      formatNumber: (value) => value.toLocaleString(locale),
-      formatPercent: (ratio) => ratio.toLocaleString(locale, { style: 'percent' }),
+      formatNumber: (value) => getNumberFormat(locale).format(value),
+      formatPercent: (ratio) => getNumberFormat(locale, { style: 'percent' }).format(ratio),
       formatDate: (date, options = DATE_FORMAT) =>
-        new Intl.DateTimeFormat(locale, options).format(
-          typeof date === 'string' ? parseISO(date) : date,
-        ),
+        getDateFormat(locale, options).format(typeof date === 'string' ? parseISO(date) : date),
       formatLanguageName: (tag) => getLanguageName(tag, locale),
       formatLanguageLabel: (tag) => capitalizeName(getLanguageName(tag, locale), locale),
     }),

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import { memo, useState, type ReactNode } from 'react';
+import { memo, useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -39,16 +39,50 @@ const LogRow = memo(function LogRow({ journey, phrase }: JourneyProps & { phrase
   );
 });
 
+interface LogRowsProps extends JourneyProps {
+  phrases: Phrase[];
+  onEndReached: () => void;
+  onShowAll: () => void;
+}
+
+/** Memoized, so that a keystroke lays the list out once: when its results arrive. */
+const LogRows = memo(function LogRows({ journey, phrases, onEndReached, onShowAll }: LogRowsProps) {
+  const { t } = useTranslation();
+  return (
+    <FlashList
+      data={phrases}
+      keyExtractor={(phrase) => phrase.id}
+      renderItem={({ item }) => <LogRow journey={journey} phrase={item} />}
+      onEndReached={onEndReached}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      showsVerticalScrollIndicator={false}
+      // A phrase that was just added must appear, not be scrolled out of view above.
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListEmptyComponent={
+        <EmptyState message={t('phrases.noMatches')}>
+          <Button label={t('phrases.showAll')} appearance="surface" onPress={onShowAll} />
+        </EmptyState>
+      }
+    />
+  );
+});
+
 function PhraseList({ journey }: JourneyProps): ReactNode {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState(NO_FILTER);
   const search = usePhraseSearch(journey.id, { ...filter, query });
+  const { fetchNextPage } = search;
 
-  function clearSearch(): void {
+  const loadNextPage = useCallback(
+    () => void fetchNextPage({ cancelRefetch: false }),
+    [fetchNextPage],
+  );
+  const clearSearch = useCallback(() => {
     setQuery('');
     setFilter(NO_FILTER);
-  }
+  }, []);
 
   return (
     <View className="flex-1 gap-3">
@@ -59,21 +93,11 @@ function PhraseList({ journey }: JourneyProps): ReactNode {
       <View className="flex-1 px-4">
         <QueryContent query={search}>
           {(phrases) => (
-            <FlashList
-              data={phrases}
-              keyExtractor={(phrase) => phrase.id}
-              renderItem={({ item }) => <LogRow journey={journey} phrase={item} />}
-              onEndReached={() => void search.fetchNextPage({ cancelRefetch: false })}
-              keyboardShouldPersistTaps="handled"
-              keyboardDismissMode="on-drag"
-              showsVerticalScrollIndicator={false}
-              // A phrase that was just added must appear, not be scrolled out of view above.
-              maintainVisibleContentPosition={{ disabled: true }}
-              ListEmptyComponent={
-                <EmptyState message={t('phrases.noMatches')}>
-                  <Button label={t('phrases.showAll')} appearance="surface" onPress={clearSearch} />
-                </EmptyState>
-              }
+            <LogRows
+              journey={journey}
+              phrases={phrases}
+              onEndReached={loadNextPage}
+              onShowAll={clearSearch}
             />
           )}
         </QueryContent>

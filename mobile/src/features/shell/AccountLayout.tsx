@@ -10,19 +10,35 @@ import { usePartnerSync } from '@/features/partner/usePartnerSync';
 import { useReminderSchedule } from '@/features/reminders/useReminderSchedule';
 import { FirstSyncScreen } from '@/features/sync/FirstSyncScreen';
 import { useSyncTriggers } from '@/features/sync/useSyncTriggers';
-import { AccountContext, AccountStateContext } from '@/providers/accountContext';
+import { AccountContext, AccountStateContext, type AccountState } from '@/providers/accountContext';
 import { useLocalQuery } from '@/providers/queries';
 import { useAccountStore } from '@/stores/accountStore';
 
 import { STACK_OPTIONS } from './stackOptions';
 import { useClockRefresh } from './useClockRefresh';
 
-function AccountNavigator(): ReactNode {
+/** A component of its own, so that the updates of these hooks render nothing else. */
+function BackgroundTasks(): ReactNode {
   useSyncTriggers();
   useProfileSync();
   usePartnerSync();
   useClockRefresh();
   useReminderSchedule();
+  return null;
+}
+
+function AccountNavigator({ state }: { state: AccountState }): ReactNode {
+  return (
+    <AccountStateContext value={state}>
+      <OnboardingGate>
+        <Stack screenOptions={STACK_OPTIONS} />
+        <PartnerOverlay />
+      </OnboardingGate>
+    </AccountStateContext>
+  );
+}
+
+function AccountContent(): ReactNode {
   const { data: state, error } = useLocalQuery(
     ['accountState'],
     ['documents', 'journeys', 'syncState'],
@@ -35,16 +51,12 @@ function AccountNavigator(): ReactNode {
     return null;
   }
   // Onboarding waits for the first sync, so that a second device creates no duplicate journey.
-  if (state === null) {
-    return <FirstSyncScreen />;
-  }
+  // The tasks mount last, so that the store runs the first screen's queries before theirs.
   return (
-    <AccountStateContext value={state}>
-      <OnboardingGate>
-        <Stack screenOptions={STACK_OPTIONS} />
-        <PartnerOverlay />
-      </OnboardingGate>
-    </AccountStateContext>
+    <>
+      {state === null ? <FirstSyncScreen /> : <AccountNavigator state={state} />}
+      <BackgroundTasks />
+    </>
   );
 }
 
@@ -56,7 +68,7 @@ export function AccountLayout(): ReactNode {
   return (
     <AccountContext value={account}>
       <QueryClientProvider client={account.queryClient}>
-        <AccountNavigator />
+        <AccountContent />
       </QueryClientProvider>
     </AccountContext>
   );

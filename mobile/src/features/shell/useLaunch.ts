@@ -4,6 +4,7 @@ import { Nunito_900Black } from '@expo-google-fonts/nunito/900Black';
 import { loadAsync as loadFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
 
+import { ICON_FONT } from '@/components/Icon';
 import { restoreAccount } from '@/features/account/accountLifecycle';
 import { useServices } from '@/providers/servicesContext';
 import { loadPreferences } from '@/stores/preferencesStore';
@@ -14,7 +15,7 @@ export function useLaunch(): { isReady: boolean } {
   const [result, setResult] = useState<{ error?: unknown } | null>(null);
   useEffect(() => {
     Promise.all([
-      loadFonts({ Nunito_600SemiBold, Nunito_800ExtraBold, Nunito_900Black }),
+      loadFonts({ Nunito_600SemiBold, Nunito_800ExtraBold, Nunito_900Black, ...ICON_FONT }),
       loadPreferences(services.secureStorage),
       restoreAccount(services),
     ]).then(
