@@ -4,6 +4,7 @@ from contextlib import asynccontextmanager
 
 import structlog
 from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
 from fastapi.staticfiles import StaticFiles
 from pydantic.alias_generators import to_camel
 
@@ -70,6 +71,8 @@ def create_api() -> FastAPI:
         app.include_router(router)
     app.mount("/auth/static", StaticFiles(packages=[("pairakeet.auth", "static")]))
     add_error_handlers(app)
+    # The fastest level already shrinks a page of sync changes several times.
+    app.add_middleware(GZipMiddleware, compresslevel=1)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(RequestLogMiddleware)
     return app
