@@ -132,5 +132,7 @@ class OperationOutcome(Base):
         ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
     )
     operation_id: Mapped[UUID] = mapped_column(primary_key=True)
+    device_id: Mapped[UUID]
     status: Mapped[str]
     code: Mapped[str | None]
+    created_at: Mapped[datetime]
