@@ -6,12 +6,13 @@ from contextlib import AsyncExitStack
 
 import httpx
 import pytest
-from sqlalchemy import text
+from sqlalchemy import func, select, text
 from websockets.asyncio.client import connect
 from websockets.exceptions import ConnectionClosed
 
 from pairakeet.auth.sessions import issue_token
 from pairakeet.billing.service import grant_premium
+from pairakeet.realtime.events import EVENT_CHANNEL
 from tests.couples import build_item, link_accounts, list_items, send_item
 from tests.workers import TIMEOUT_SECONDS, run_worker
 
@@ -159,3 +160,15 @@ async def test_a_worker_sends_resync_after_its_listener_reconnects(account, open
         )
 
     assert await receive_event(socket) == {"type": "resync"}
+
+
+async def test_an_event_of_a_newer_worker_does_not_stop_the_listener(couple, open_socket, database):
+    yuki, sam = couple
+    socket = await open_socket(sam.token)
+    envelope = {"user_id": str(sam.user.id), "auth_session_id": None, "event": {"type": "unknown"}}
+    async with database.engine.begin() as connection:
+        await connection.execute(select(func.pg_notify(EVENT_CHANNEL, json.dumps(envelope))))
+
+    await send_item(yuki)
+
+    assert await receive_event_types(socket, 1) == ["item.new"]

@@ -9,8 +9,10 @@ from uuid import UUID
 
 import psycopg
 import structlog
+from pydantic import ValidationError
 from sqlalchemy import make_url
 
+from pairakeet.database import CONNECT_TIMEOUT_SECONDS
 from pairakeet.realtime.events import EVENT_CHANNEL, Event, EventEnvelope, EventType
 
 RECONNECT_DELAY_SECONDS = 1.0
@@ -64,6 +66,7 @@ class EventHub:
         async with await psycopg.AsyncConnection.connect(
             self._database_url.render_as_string(hide_password=False),
             autocommit=True,
+            connect_timeout=CONNECT_TIMEOUT_SECONDS,
             application_name="pairakeet_event_listener",
             # The connection only reads, so without keepalives it would never notice a lost peer.
             keepalives_idle=30,
@@ -72,16 +75,22 @@ class EventHub:
         ) as connection:
             await connection.execute(f"LISTEN {EVENT_CHANNEL}")
             # PostgreSQL does not replay the notifications sent before this point.
-            self._broadcast(Event(type=EventType.RESYNC))
+            self._broadcast_event(Event(type=EventType.RESYNC))
             async for notification in connection.notifies():
-                self._dispatch(EventEnvelope.model_validate_json(notification.payload))
+                self._dispatch_notification(notification.payload)
 
-    def _dispatch(self, envelope: EventEnvelope) -> None:
+    def _dispatch_notification(self, payload: str) -> None:
+        try:
+            envelope = EventEnvelope.model_validate_json(payload)
+        except ValidationError:
+            # During a deployment, a newer worker can publish a type that this one lacks.
+            logger.warning("unknown_event_ignored")
+            return
         for subscription in self._subscriptions_by_user.get(envelope.user_id, ()):
             if envelope.auth_session_id in (None, subscription.auth_session_id):
                 subscription.events.put_nowait(envelope.event)
 
-    def _broadcast(self, event: Event) -> None:
+    def _broadcast_event(self, event: Event) -> None:
         for subscriptions in self._subscriptions_by_user.values():
             for subscription in subscriptions:
                 subscription.events.put_nowait(event)
