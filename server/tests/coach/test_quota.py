@@ -1,10 +1,13 @@
 import asyncio
 from collections import Counter
+from dataclasses import replace
 from datetime import UTC, datetime
 from uuid import uuid4
 
+import pytest
 import time_machine
 
+from pairakeet.coach.quota import QUESTION_RATE_LIMIT
 from tests.coach.api import MODEL_CARD, ask_coach, get_history, get_remaining_questions
 
 
@@ -119,3 +122,29 @@ async def test_pending_model_calls_hold_no_database_connection(
     model_server.can_respond.set()
     await questions
     assert connection_count == 0
+
+
+async def test_a_cancelled_request_is_refunded(account, journey_id, model_server):
+    model_server.add_reply(MODEL_CARD)
+    model_server.can_respond.clear()
+    request = asyncio.create_task(ask_coach(account, journey_id))
+    await model_server.wait_for_requests(1)
+
+    request.cancel()
+    with pytest.raises(asyncio.CancelledError):
+        await request
+
+    assert await get_remaining_questions(account) == 10
+
+
+async def test_refunded_questions_count_towards_the_rate_limit(
+    account, journey_id, model_server, monkeypatch
+):
+    rate_limit = replace(QUESTION_RATE_LIMIT, max_attempts=1)
+    monkeypatch.setattr("pairakeet.coach.quota.QUESTION_RATE_LIMIT", rate_limit)
+    model_server.add_error(503)
+    await ask_coach(account, journey_id)
+
+    response = await ask_coach(account, journey_id)
+
+    assert (response.status_code, response.json()["code"]) == (429, "rate_limited")

@@ -1,5 +1,6 @@
 """The daily quota of coach questions. A day follows the user's time zone."""
 
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from dataclasses import dataclass
@@ -16,7 +17,11 @@ from pairakeet.billing.service import get_entitlement
 from pairakeet.clock import get_local_date
 from pairakeet.coach.schemas import CoachStatus
 from pairakeet.errors import ApiError, ErrorCode
+from pairakeet.rate_limits import RateLimit
 from pairakeet.users.models import User
+
+# Failures and unmatched questions are refunded, so this limit bounds the work that they cause.
+QUESTION_RATE_LIMIT = RateLimit("coach_question", 400, timedelta(hours=1))
 
 
 @dataclass
@@ -55,6 +60,7 @@ async def reserve_question(session: AsyncSession, user: User) -> AsyncIterator[R
     next statement: call the model first.
     """
     user_id, quota_date = user.id, get_local_date(user.time_zone)
+    await QUESTION_RATE_LIMIT.count_attempt(session, str(user_id))
     question_limit = await get_question_limit(session, user_id)
     used_count = await session.scalar(
         insert(UsageCounter)
@@ -75,7 +81,8 @@ async def reserve_question(session: AsyncSession, user: User) -> AsyncIterator[R
     reservation = Reservation()
     try:
         yield reservation
-    except Exception:
+    except (Exception, asyncio.CancelledError):
+        # A shutdown cancels the requests that outlast its timeout.
         await session.rollback()
         await refund_question(session, user_id, quota_date)
         raise
