@@ -6,7 +6,7 @@ import time_machine
 from pairakeet.clock import get_now
 from pairakeet.integrations.storage import StorageError
 from pairakeet.recordings.audio import MAX_AUDIO_BYTES, decode_audio
-from pairakeet.recordings.jobs import DeleteOrphanedRecordings
+from pairakeet.recordings.jobs import DeleteOrphanedRecordings, DeleteRecordings
 from tests.audio_clips import encode_tone
 from tests.couples import (
     build_item,
@@ -119,3 +119,12 @@ async def test_the_cleanup_job_deletes_only_old_unsent_uploads(couple, services,
 
     remaining_ids = {path.stem[-len(sent_id) :] for path in storage_directory.iterdir()}
     assert remaining_ids == {sent_id, recent_id}
+
+
+async def test_a_delayed_deletion_keeps_a_recording_that_has_a_recipient(couple, services):
+    yuki, sam = couple
+    recording_id = (await send_recorded_word(yuki))["recording"]["id"]
+
+    await services.job_queue.enqueue_job(DeleteRecordings(recording_ids=[recording_id]))
+
+    assert (await sam.client.get(f"/recordings/{recording_id}")).status_code == 200

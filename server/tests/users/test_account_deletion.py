@@ -3,7 +3,9 @@ from sqlalchemy import select
 
 from dev.operations import build_lesson_progress, build_phrase, build_review, build_session
 from pairakeet.models import metadata
-from tests.couples import get_link, list_items, send_recorded_word, upload_recording
+from pairakeet.partner.jobs import DeleteUnreachableItems
+from tests.coach.api import get_reply
+from tests.couples import get_link, list_items, send_item, send_recorded_word, upload_recording
 
 
 @pytest.fixture
@@ -18,6 +20,7 @@ async def delivered_word(couple):
         build_session(journey_id),
         build_lesson_progress(journey_id),
     )
+    await get_reply(yuki, journey_id)
     await yuki.client.post("/billing/receipts", json={"receipt": "fake:monthly:1"})
     await yuki.client.put("/me/push-token", json={"pushToken": "phone"})
     await upload_recording(yuki)
@@ -73,3 +76,28 @@ async def test_the_delivered_item_still_opens_and_plays(couple, delivered_word):
 
 async def test_the_partner_is_unlinked(couple, delivered_word):
     assert await get_link(couple[1]) is None
+
+
+async def test_an_item_that_the_partner_removes_afterwards_is_deleted(
+    couple, delivered_word, services
+):
+    await couple[1].client.delete(f"/items/{delivered_word['id']}")
+
+    await services.job_queue.enqueue_job(DeleteUnreachableItems())
+
+    assert (await read_all_tables(services.database))["partner_items"] == []
+
+
+async def test_the_cleanup_job_keeps_the_delivered_item(couple, delivered_word, services):
+    await services.job_queue.enqueue_job(DeleteUnreachableItems())
+
+    assert len(await list_items(couple[1])) == 1
+
+
+async def test_the_cleanup_job_keeps_a_removed_item_while_its_sender_exists(couple, services):
+    yuki, sam = couple
+    await sam.client.delete(f"/items/{(await send_item(yuki))['id']}")
+
+    await services.job_queue.enqueue_job(DeleteUnreachableItems())
+
+    assert len(await list_items(yuki, "sent")) == 1

@@ -2,7 +2,7 @@
 
 from pairakeet.jobs.base import Job
 from pairakeet.jobs.cleanup import DeleteExpiredRows
-from pairakeet.partner.jobs import DeleteExpiredInvites, SendItemPush
+from pairakeet.partner.jobs import DeleteExpiredInvites, DeleteUnreachableItems, SendItemPush
 from pairakeet.recordings.jobs import DeleteOrphanedRecordings, DeleteRecordings
 
 # Enqueued by requests.
@@ -13,4 +13,5 @@ SCHEDULED_JOBS: list[type[Job]] = [
     DeleteExpiredInvites,
     DeleteExpiredRows,
     DeleteOrphanedRecordings,
+    DeleteUnreachableItems,
 ]

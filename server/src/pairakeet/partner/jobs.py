@@ -54,6 +54,16 @@ class SendItemPush(Job):
         ]
 
 
+class DeleteUnreachableItems(Job):
+    """Deletes the items that their recipient removed and whose sender's account is deleted."""
+
+    async def run(self, context: JobContext) -> None:
+        async with context.database.create_session.begin() as session:
+            await session.execute(
+                delete(PartnerItem).where(PartnerItem.sender_id.is_(None), PartnerItem.is_removed)
+            )
+
+
 class DeleteExpiredInvites(Job):
     async def run(self, context: JobContext) -> None:
         async with context.database.create_session.begin() as session:

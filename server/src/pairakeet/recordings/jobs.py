@@ -4,7 +4,7 @@ from uuid import UUID
 from pairakeet.clock import get_now
 from pairakeet.jobs.base import Job, JobContext
 from pairakeet.recordings.models import Recording
-from pairakeet.recordings.service import delete_recordings
+from pairakeet.recordings.service import delete_orphaned_recordings
 
 UNSENT_RECORDING_LIFETIME = timedelta(days=1)
 
@@ -14,7 +14,7 @@ class DeleteRecordings(Job):
 
     async def run(self, context: JobContext) -> None:
         async with context.database.create_session.begin() as session:
-            await delete_recordings(
+            await delete_orphaned_recordings(
                 session, context.file_storage, Recording.id.in_(self.recording_ids)
             )
 
@@ -24,9 +24,8 @@ class DeleteOrphanedRecordings(Job):
 
     async def run(self, context: JobContext) -> None:
         async with context.database.create_session.begin() as session:
-            await delete_recordings(
+            await delete_orphaned_recordings(
                 session,
                 context.file_storage,
-                Recording.recipient_id.is_(None),
                 Recording.created_at < get_now() - UNSENT_RECORDING_LIFETIME,
             )

@@ -72,11 +72,14 @@ async def list_recordings_to_erase(session: AsyncSession, user_id: UUID) -> list
     )
 
 
-async def delete_recordings(
-    session: AsyncSession, file_storage: FileStorage, *conditions: ColumnElement[bool]
+async def delete_orphaned_recordings(
+    session: AsyncSession, file_storage: FileStorage, condition: ColumnElement[bool]
 ) -> None:
+    """Delete the recordings that meet `condition` and have no recipient, with their files."""
     recordings = await session.scalars(
-        select(Recording).where(*conditions).with_for_update(skip_locked=True)
+        select(Recording)
+        .where(condition, Recording.recipient_id.is_(None))
+        .with_for_update(skip_locked=True)
     )
     for recording in recordings.all():
         await file_storage.delete_file(recording.storage_key)
