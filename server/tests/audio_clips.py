@@ -3,12 +3,14 @@
 import io
 import math
 from array import array
+from functools import cache
 
 import av
 
 SAMPLE_RATE = 48_000
 
 
+@cache
 def encode_tone(seconds=1.0, container_format="ipod", codec="aac", amplitude=8000):
     sample_count = int(seconds * SAMPLE_RATE)
     period = array(

@@ -3,11 +3,12 @@ from datetime import timedelta
 
 import httpx
 import pytest
+from sqlalchemy import make_url, text
 
 from dev.databases import create_temporary_database
 from dev.fakes import OutboxMailer, OutboxPushSender
 from dev.services import create_dev_services
-from pairakeet.app import create_app
+from pairakeet.app import attach_services, create_api
 from pairakeet.clock import get_now
 from pairakeet.database import Database
 from pairakeet.integrations.language_model import OpenAiCompatibleModel
@@ -18,12 +19,18 @@ from tests.accounts import Account, insert_user
 from tests.couples import link_accounts
 from tests.model_server import run_model_server
 
+DELETE_ALL_ROWS = text(
+    ";".join(f"DELETE FROM {table.name}" for table in reversed(metadata.sorted_tables))
+)
+
 
 @pytest.fixture(scope="session")
 async def database():
     with create_temporary_database() as database_url:
         migrate_database(database_url)
-        database = Database(database_url, pool_size=5)
+        # These tests never crash PostgreSQL, so a commit need not wait for the disk.
+        url = make_url(database_url).update_query_dict({"options": "-csynchronous_commit=off"})
+        database = Database(url.render_as_string(hide_password=False), pool_size=5)
         yield database
         await database.engine.dispose()
 
@@ -54,14 +61,20 @@ def storage_directory(tmp_path):
 async def services(settings, database, mailer, push_sender, storage_directory):
     """The app's services, on empty tables. A test may replace any of them."""
     async with database.engine.begin() as connection:
-        for table in reversed(metadata.sorted_tables):
-            await connection.execute(table.delete())
+        await connection.execute(DELETE_ALL_ROWS)
     return create_dev_services(settings, database, mailer, push_sender, storage_directory)
 
 
+@pytest.fixture(scope="session")
+def api():
+    """Shared, because FastAPI takes longer to prepare an app's routes than most tests take."""
+    return create_api()
+
+
 @pytest.fixture
-def app(settings, services):
-    return create_app(settings, services)
+def app(api, settings, services):
+    attach_services(api, settings, services)
+    return api
 
 
 @pytest.fixture
@@ -113,8 +126,11 @@ def advance_time(time_machine):
 
 
 @pytest.fixture
-async def model_server(services):
+async def model_server(services, monkeypatch, tmp_path):
     """Configures the production model client, with the address of a scripted local server."""
+    # The local servers use plain HTTP, and each client is slow to load a certificate bundle.
+    monkeypatch.delenv("SSL_CERT_FILE", raising=False)
+    monkeypatch.setenv("SSL_CERT_DIR", str(tmp_path))
     async with run_model_server() as model_server:
         services.language_model = OpenAiCompatibleModel(model_server.base_url, "test-model")
         yield model_server

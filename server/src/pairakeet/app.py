@@ -78,9 +78,13 @@ def create_api() -> FastAPI:
     return app
 
 
-def create_app(settings: Settings, services: Services) -> FastAPI:
-    app = create_api()
+def attach_services(app: FastAPI, settings: Settings, services: Services) -> None:
     app.state.settings = settings
     app.state.services = services
     app.state.event_hub = EventHub(services.database.url)
+
+
+def create_app(settings: Settings, services: Services) -> FastAPI:
+    app = create_api()
+    attach_services(app, settings, services)
     return app
