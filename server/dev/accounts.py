@@ -59,13 +59,12 @@ async def prepare_account(
             await add_demo_partner(session, file_storage, user)
     if options.is_premium:
         await grant_premium(session, user.id, get_now() + timedelta(days=30))
+    today = get_local_date(user.time_zone)
     if options.questions_used is not None:
-        today = get_local_date(user.time_zone)
         await session.merge(
             UsageCounter(user_id=user.id, date=today, coach_questions=options.questions_used)
         )
     if options.voice_seconds_used is not None:
-        today = get_local_date(user.time_zone)
         await session.merge(
             UsageCounter(user_id=user.id, date=today, voice_seconds=options.voice_seconds_used)
         )

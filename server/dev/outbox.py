@@ -24,7 +24,9 @@ def create_outbox_router(mailer: OutboxMailer, push_sender: OutboxPushSender) ->
     async def take_pushes(token: str) -> list[PushMessage]:
         """Return and forget the pushes for `token`. The app's fake `Push` polls this route."""
         messages = [message for message in push_sender.messages if message.token == token]
-        push_sender.messages = [each for each in push_sender.messages if each.token != token]
+        push_sender.messages = [
+            message for message in push_sender.messages if message.token != token
+        ]
         return messages
 
     return router

@@ -21,7 +21,7 @@ MISTAKEN_REPLY_INDEX = 1
 class ScriptedTranscriber:
     """Ignores the audio and returns the lesson's reply. One is cut short, to cause a correction."""
 
-    async def transcribe(self, wav: bytes, language_code: str, previous_text: str) -> str:
+    async def transcribe_audio(self, wav: bytes, language_code: str, previous_text: str) -> str:
         phrasebooks = [
             load_phrasebook(tag)
             for tag in PHRASEBOOK_PATHS

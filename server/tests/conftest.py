@@ -79,14 +79,14 @@ def app(api, settings, services):
 
 @pytest.fixture
 def create_client(app):
-    def create(token=None):
+    def create_with_token(token=None):
         return httpx.AsyncClient(
             transport=httpx.ASGITransport(app),
             base_url="http://server",
             headers={"Authorization": f"Bearer {token}"} if token else {},
         )
 
-    return create
+    return create_with_token
 
 
 @pytest.fixture
@@ -97,11 +97,11 @@ def client(create_client):
 
 @pytest.fixture
 def create_account(database, settings, create_client):
-    async def create(**options):
+    async def create_with_options(**options):
         user, token = await insert_user(database, settings, **options)
         return Account(user, token, create_client(token))
 
-    return create
+    return create_with_options
 
 
 @pytest.fixture

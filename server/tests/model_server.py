@@ -20,7 +20,7 @@ class ModelServer:
         self.can_respond.set()
         self._responses = deque()
         self.app = FastAPI()
-        self.app.post("/v1/chat/completions")(self._complete)
+        self.app.post("/v1/chat/completions")(self._complete_chat)
 
     def add_response(self, response):
         """Queue a response. The last one in the queue is repeated."""
@@ -41,7 +41,7 @@ class ModelServer:
     async def wait_for_requests(self, request_count):
         await wait_until(lambda: len(self.request_bodies) >= request_count)
 
-    async def _complete(self, request: Request):
+    async def _complete_chat(self, request: Request):
         self.request_headers.append(request.headers)
         self.request_bodies.append(await request.json())
         await self.can_respond.wait()

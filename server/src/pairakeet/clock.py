@@ -1,4 +1,4 @@
-from datetime import UTC, date, datetime
+from datetime import UTC, date, datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
 
@@ -10,3 +10,8 @@ def get_now() -> datetime:
 
 def get_local_date(time_zone: str) -> date:
     return get_now().astimezone(ZoneInfo(time_zone)).date()
+
+
+def get_next_midnight(time_zone: str) -> datetime:
+    tomorrow = get_local_date(time_zone) + timedelta(days=1)
+    return datetime.combine(tomorrow, time.min, ZoneInfo(time_zone))

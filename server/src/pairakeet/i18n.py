@@ -18,7 +18,7 @@ def load_messages(locale: str) -> dict[str, str]:
     return messages
 
 
-def translate(locale: str, key: str, **values: object) -> str:
+def get_message(locale: str, key: str, **values: object) -> str:
     return load_messages(locale)[key].format(**values)
 
 

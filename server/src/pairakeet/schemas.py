@@ -1,7 +1,7 @@
 """The base model and the field types that every request and response schema builds on."""
 
 from datetime import UTC, date, datetime
-from typing import Annotated
+from typing import Annotated, Literal
 
 from pydantic import (
     AwareDatetime,
@@ -15,6 +15,8 @@ from pydantic.alias_generators import to_camel
 
 EARLIEST_TIME = datetime(1970, 1, 1, tzinfo=UTC)
 LATEST_TIME = datetime(3000, 1, 1, tzinfo=UTC)
+# The largest integer that JavaScript holds exactly.
+MAX_SAFE_INTEGER = 2**53 - 1
 
 
 class CamelModel(BaseModel):
@@ -37,6 +39,8 @@ def format_timestamp(value: datetime) -> str:
 Text = Annotated[str, StringConstraints(pattern=r"^[^\x00]*$")]
 NonBlankText = Annotated[str, StringConstraints(pattern=r"^[^\x00]*[^\x00\s][^\x00]*$")]
 
+Gender = Literal["female", "male"]
+Level = Literal["beginner", "intermediate", "advanced"]
 PersonName = Annotated[NonBlankText, Field(max_length=40)]
 PhraseText = Annotated[NonBlankText, Field(max_length=300)]
 PhraseDetailText = Annotated[Text, Field(max_length=1000)]

@@ -1,5 +1,4 @@
 import asyncio
-import secrets
 
 import jwt
 import pytest
@@ -60,7 +59,7 @@ async def test_an_authorization_code_expires(flow, redirect, advance_time):
     assert (await flow.exchange_redirect(redirect)).status_code == 400
 
 
-@pytest.mark.parametrize(("key", "algorithm"), [(secrets.token_hex(32), "HS256"), (None, "none")])
+@pytest.mark.parametrize(("key", "algorithm"), [("0123456789abcdef" * 4, "HS256"), (None, "none")])
 async def test_a_token_not_signed_by_the_server_is_refused(account, create_client, key, algorithm):
     claims = jwt.decode(account.token, options={"verify_signature": False})
     token = jwt.encode(claims, key and jwt.Key.load(key, algorithm), algorithm)

@@ -22,7 +22,7 @@ async def couple(set_time, create_account):
     return yuki, sam
 
 
-async def practise_on(account, *local_dates):
+async def add_sessions(account, *local_dates):
     journey_id = await account.create_journey()
     await account.sync(*(build_session(journey_id, localDate=date) for date in local_dates))
 
@@ -33,8 +33,8 @@ async def get_streak(account):
 
 async def test_only_days_on_which_both_were_active_count(couple, set_time):
     yuki, sam = couple
-    await practise_on(yuki, "2026-03-01", "2026-03-02", "2026-03-03", "2026-03-04")
-    await practise_on(sam, "2026-03-01", "2026-03-03", "2026-03-04")
+    await add_sessions(yuki, "2026-03-01", "2026-03-02", "2026-03-03", "2026-03-04")
+    await add_sessions(sam, "2026-03-01", "2026-03-03", "2026-03-04")
     set_time("2026-03-04T12:00Z")
 
     assert await get_streak(yuki) == 2
@@ -45,14 +45,14 @@ async def test_a_sent_item_counts_on_the_senders_local_date(couple, set_time):
     set_time("2026-03-01T20:00Z")
     await send_item(yuki)
     set_time("2026-03-02T20:00Z")
-    await practise_on(sam, "2026-03-02")
+    await add_sessions(sam, "2026-03-02")
 
     assert await get_streak(sam) == 1
 
 
 async def test_the_streak_lasts_until_the_western_partner_has_missed_a_day(couple, set_time):
     for account in couple:
-        await practise_on(account, "2026-03-01")
+        await add_sessions(account, "2026-03-01")
 
     set_time("2026-03-03T07:59Z")
     assert await get_streak(couple[0]) == 1
@@ -62,6 +62,6 @@ async def test_the_streak_lasts_until_the_western_partner_has_missed_a_day(coupl
 
 async def test_days_before_the_link_do_not_count(couple):
     for account in couple:
-        await practise_on(account, "2026-02-28", "2026-03-01")
+        await add_sessions(account, "2026-02-28", "2026-03-01")
 
     assert await get_streak(couple[0]) == 1

@@ -22,7 +22,7 @@ async def open_socket(settings, services):
     """Opens a socket on a worker that serves no other request, and consumes its first event."""
     async with run_worker(settings, services) as address, AsyncExitStack() as sockets:
 
-        async def open_(token):
+        async def open_with_token(token):
             headers = {"Authorization": f"Bearer {token}"}
             socket = await sockets.enter_async_context(
                 connect(f"ws://{address}/events", additional_headers=headers, proxy=None)
@@ -30,7 +30,7 @@ async def open_socket(settings, services):
             assert await receive_event(socket) == {"type": "resync"}
             return socket
 
-        yield open_
+        yield open_with_token
 
 
 async def receive_event(socket):

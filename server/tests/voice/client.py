@@ -26,18 +26,18 @@ MODEL_TURN = {
 class VoiceClient:
     socket: ClientConnection
 
-    async def receive(self):
+    async def receive_message(self):
         return json.loads(await asyncio.wait_for(self.socket.recv(), TIMEOUT_SECONDS))
 
     async def receive_opening(self):
-        assert (await self.receive())["type"] == "ready"
-        return await self.receive()
+        assert (await self.receive_message())["type"] == "ready"
+        return await self.receive_message()
 
-    async def say(self, recording=None):
+    async def send_utterance(self, recording=None):
         """Send an utterance and return the message that ends its turn."""
         await self.socket.send(recording or encode_tone())
-        message = await self.receive()
-        return await self.receive() if message["type"] == "heard" else message
+        message = await self.receive_message()
+        return await self.receive_message() if message["type"] == "heard" else message
 
     async def wait_for_close(self):
         await asyncio.wait_for(self.socket.wait_closed(), TIMEOUT_SECONDS)

@@ -52,7 +52,7 @@ async def connect_voice(settings, services, configure_voice, account, journey_id
     """Sends the start message. Each socket gets a worker of its own, with the current services."""
     async with AsyncExitStack() as stack:
 
-        async def connect_(token=account.token, **start_fields):
+        async def start_conversation(token=account.token, **start_fields):
             address = await stack.enter_async_context(run_worker(settings, services))
             headers = {"Authorization": f"Bearer {token}"}
             socket = await stack.enter_async_context(
@@ -68,7 +68,7 @@ async def connect_voice(settings, services, configure_voice, account, journey_id
                 await socket.send(json.dumps(start | start_fields))
             return VoiceClient(socket)
 
-        yield connect_
+        yield start_conversation
 
 
 @pytest.fixture

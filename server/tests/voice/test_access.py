@@ -72,13 +72,13 @@ async def test_a_conversation_on_another_worker_replaces_the_first(conversation,
     await second_conversation.receive_opening()
 
     assert await conversation.wait_for_close() == (4400, "voice_replaced")
-    assert (await second_conversation.say())["type"] == "turn"
+    assert (await second_conversation.send_utterance())["type"] == "turn"
 
 
 async def test_a_refused_start_leaves_the_running_conversation_alone(conversation, connect_voice):
     await (await connect_voice(journeyId=str(uuid4()))).wait_for_close()
 
-    assert (await conversation.say())["type"] == "turn"
+    assert (await conversation.send_utterance())["type"] == "turn"
 
 
 async def test_a_turn_abandoned_by_a_disconnect_costs_nothing(
@@ -136,7 +136,7 @@ async def test_a_text_message_after_the_start_is_refused(conversation):
 
 async def test_failed_turns_count_towards_the_rate_limit(conversation, monkeypatch):
     monkeypatch.setattr(access, "TURN_RATE_LIMIT", replace(access.TURN_RATE_LIMIT, max_attempts=2))
-    await conversation.say(b"not audio")
+    await conversation.send_utterance(b"not audio")
 
     await conversation.socket.send(encode_tone())
 

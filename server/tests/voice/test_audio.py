@@ -18,7 +18,7 @@ from tests.voice.client import MODEL_TURN, get_used_seconds
 async def test_a_recording_reaches_the_transcriber_as_16_khz_mono_wav(
     conversation, audio_server, container_format, codec
 ):
-    await conversation.say(encode_tone(2, container_format, codec))
+    await conversation.send_utterance(encode_tone(2, container_format, codec))
 
     with wave.open(io.BytesIO(audio_server.transcription_forms[0]["file"])) as wav:
         assert (wav.getframerate(), wav.getnchannels()) == (16_000, 1)
@@ -28,7 +28,7 @@ async def test_a_recording_reaches_the_transcriber_as_16_khz_mono_wav(
 async def test_a_transcription_request_names_the_model_language_and_previous_line(
     conversation, audio_server
 ):
-    await conversation.say()
+    await conversation.send_utterance()
 
     form = audio_server.transcription_forms[0]
     assert (form["model"], form["language"]) == ("test-transcriber", "ja")
@@ -41,7 +41,7 @@ async def test_the_learners_words_arrive_while_the_reply_is_pending(conversation
 
     await conversation.socket.send(encode_tone())
 
-    assert await conversation.receive() == {"type": "heard", "text": "おいしいです"}
+    assert await conversation.receive_message() == {"type": "heard", "text": "おいしいです"}
 
 
 @pytest.mark.parametrize(
@@ -56,7 +56,10 @@ async def test_the_learners_words_arrive_while_the_reply_is_pending(conversation
 async def test_an_unusable_recording_is_refused_without_a_request_or_a_charge(
     conversation, account, audio_server, recording, expected_code
 ):
-    assert await conversation.say(recording) == {"type": "turn_failed", "code": expected_code}
+    assert await conversation.send_utterance(recording) == {
+        "type": "turn_failed",
+        "code": expected_code,
+    }
     assert audio_server.transcription_forms == []
     assert await get_used_seconds(account) == 0
 
@@ -74,7 +77,7 @@ async def test_a_failed_transcription_costs_nothing(
 ):
     audio_server.transcription_response = response
 
-    assert await conversation.say() == {"type": "turn_failed", "code": expected_code}
+    assert await conversation.send_utterance() == {"type": "turn_failed", "code": expected_code}
     assert await get_used_seconds(account) == 0
 
 
@@ -88,14 +91,14 @@ async def test_a_transcription_timeout_costs_nothing(
     conversation = await connect_voice()
     await conversation.receive_opening()
 
-    assert await conversation.say() == {"type": "turn_failed", "code": "voice_timeout"}
+    assert await conversation.send_utterance() == {"type": "turn_failed", "code": "voice_timeout"}
     assert await get_used_seconds(account) == 0
 
 
 async def test_the_conversation_continues_after_a_failed_turn(conversation):
-    await conversation.say(b"not audio")
+    await conversation.send_utterance(b"not audio")
 
-    assert (await conversation.say())["type"] == "turn"
+    assert (await conversation.send_utterance())["type"] == "turn"
 
 
 async def test_a_line_is_spoken_with_the_voice_of_its_language(connect_voice, audio_server):
@@ -129,12 +132,12 @@ async def test_a_line_arrives_without_speech_when_synthesis_fails(
 ):
     audio_server.speech_response = response
 
-    message = await conversation.say()
+    message = await conversation.send_utterance()
 
     assert (message["turn"]["line"]["target"], message["speech"]) == (MODEL_TURN["line"], None)
 
 
 async def test_no_audio_reaches_the_file_store(conversation, storage_directory):
-    await conversation.say()
+    await conversation.send_utterance()
 
     assert list(storage_directory.rglob("*")) == []

@@ -12,7 +12,7 @@ async def test_the_opening_costs_nothing(conversation, account):
 async def test_a_turn_costs_the_rounded_duration_of_the_decoded_audio(
     conversation, account, duration_seconds, expected_charge
 ):
-    message = await conversation.say(encode_tone(duration_seconds))
+    message = await conversation.send_utterance(encode_tone(duration_seconds))
 
     assert message["remainingSeconds"] == DAILY_SECONDS - expected_charge
     assert await get_used_seconds(account) == expected_charge
@@ -21,14 +21,14 @@ async def test_a_turn_costs_the_rounded_duration_of_the_decoded_audio(
 async def test_a_model_failure_costs_nothing(conversation, account, model_server):
     model_server.replace_reply("{broken")
 
-    assert (await conversation.say())["type"] == "turn_failed"
+    assert (await conversation.send_utterance())["type"] == "turn_failed"
     assert await get_used_seconds(account) == 0
 
 
 async def test_the_last_second_admits_a_whole_utterance(conversation, account, database):
     await set_used_seconds(database, account, DAILY_SECONDS - 1)
 
-    message = await conversation.say(encode_tone(5))
+    message = await conversation.send_utterance(encode_tone(5))
 
     assert (message["type"], message["remainingSeconds"]) == ("turn", 0)
 

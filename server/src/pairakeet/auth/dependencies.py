@@ -27,7 +27,7 @@ async def authenticate_request(
     if credentials is None:
         raise ApiError(401, ErrorCode.UNAUTHORIZED, "The Authorization header has no bearer token")
     time_zone = request.headers.get("X-Time-Zone")
-    return await _authenticate(request, session, credentials.credentials, time_zone)
+    return await _authenticate_connection(request, session, credentials.credentials, time_zone)
 
 
 async def authenticate_socket(websocket: WebSocket, services: AppServices) -> Caller:
@@ -36,14 +36,14 @@ async def authenticate_socket(websocket: WebSocket, services: AppServices) -> Ca
     time_zone = websocket.query_params.get("timeZone")
     try:
         async with services.database.create_session() as session:
-            return await _authenticate(websocket, session, token, time_zone)
+            return await _authenticate_connection(websocket, session, token, time_zone)
     except ApiError as error:
         # A client can read a close code and its reason, but not a refused handshake's status.
         await websocket.accept()
         raise WebSocketException(UNAUTHORIZED_CLOSE_CODE, error.code) from error
 
 
-async def _authenticate(
+async def _authenticate_connection(
     connection: HTTPConnection, session: AsyncSession, token: str, time_zone: str | None
 ) -> Caller:
     caller = await authenticate_token(session, await get_settings(connection), token)

@@ -2,7 +2,7 @@ from functools import partial
 
 from jinja2 import BaseLoader, Environment, PackageLoader
 
-from pairakeet.i18n import translate
+from pairakeet.i18n import get_message
 from pairakeet.languages import LANGUAGES
 
 TEMPLATE_LOADER = PackageLoader("pairakeet.auth")
@@ -16,6 +16,6 @@ class TemplateRenderer:
         return self._environment.get_template(name).render(
             locale=locale,
             direction=LANGUAGES[locale].direction,
-            t=partial(translate, locale),
+            t=partial(get_message, locale),
             **values,
         )

@@ -15,7 +15,7 @@ from pairakeet.auth.email_codes import (
 from pairakeet.auth.sign_in_page import CurrentPage, SignInPage
 from pairakeet.dependencies import AppServices, AppSettings, ClientAddress, DbSession
 from pairakeet.errors import ApiError
-from pairakeet.i18n import translate
+from pairakeet.i18n import get_message
 from pairakeet.integrations.mail import Email, MailError
 from pairakeet.users.service import get_or_create_user
 
@@ -101,13 +101,13 @@ def _render_invalid_email(page: SignInPage, typed_email: str) -> Response:
 
 def _build_email(page: SignInPage, recipient: str, code: str) -> Email:
     paragraphs = [
-        translate(page.locale, "email.body"),
+        get_message(page.locale, "email.body"),
         code,
-        translate(page.locale, "email.footnote"),
+        get_message(page.locale, "email.footnote"),
     ]
     return Email(
         recipient=recipient,
-        subject=translate(page.locale, "email.subject", code=code),
+        subject=get_message(page.locale, "email.subject", code=code),
         text="\n\n".join(paragraphs),
         html=page.renderer.render_template("code_email.html", page.locale, code=code),
     )

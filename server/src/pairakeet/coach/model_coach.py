@@ -45,7 +45,8 @@ async def answer_with_model(
             messages.append(build_question_message(exchange.text, learner))
             messages.append(ChatMessage(role="assistant", content=format_reply(exchange.reply)))
     messages.append(build_question_message(question, learner))
-    return parse_reply(await model.complete(messages, ModelReply, REPLY_TIMEOUT_SECONDS), learner)
+    text = await model.complete_chat(messages, ModelReply, REPLY_TIMEOUT_SECONDS)
+    return parse_reply(text, learner)
 
 
 def build_instructions(learner: Learner) -> str:

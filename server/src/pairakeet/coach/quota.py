@@ -4,17 +4,17 @@ import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from dataclasses import dataclass
-from datetime import date, datetime, time, timedelta
+from datetime import date, timedelta
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
-from sqlalchemy import select, update
+from sqlalchemy import update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pairakeet.billing.models import UsageCounter
 from pairakeet.billing.service import get_entitlement
-from pairakeet.clock import get_local_date
+from pairakeet.billing.usage import get_remaining_usage
+from pairakeet.clock import get_local_date, get_next_midnight
 from pairakeet.coach.schemas import CoachStatus
 from pairakeet.errors import ApiError, ErrorCode
 from pairakeet.rate_limits import RateLimit
@@ -29,26 +29,18 @@ class Reservation:
     is_charged: bool = False
 
 
-def get_reset_time(time_zone: str) -> datetime:
-    """Return the next midnight in `time_zone`."""
-    tomorrow = get_local_date(time_zone) + timedelta(days=1)
-    return datetime.combine(tomorrow, time.min, ZoneInfo(time_zone))
-
-
 async def load_coach_status(
     session: AsyncSession, user: User, is_model_configured: bool
 ) -> CoachStatus:
     question_limit = await get_question_limit(session, user.id)
-    used_count = await session.scalar(
-        select(UsageCounter.coach_questions).filter_by(
-            user_id=user.id, date=get_local_date(user.time_zone)
-        )
+    remaining_questions = await get_remaining_usage(
+        session, user, UsageCounter.coach_questions, question_limit
     )
     return CoachStatus(
         is_model_configured=is_model_configured,
         question_limit=question_limit,
-        remaining_questions=max(0, question_limit - (used_count or 0)),
-        resets_at=get_reset_time(user.time_zone),
+        remaining_questions=remaining_questions,
+        resets_at=get_next_midnight(user.time_zone),
     )
 
 
@@ -74,7 +66,7 @@ async def reserve_question(session: AsyncSession, user: User) -> AsyncIterator[R
     )
     if used_count is None:
         message = f"All {question_limit} coach questions of {quota_date} are used"
-        reset_time = get_reset_time(user.time_zone)
+        reset_time = get_next_midnight(user.time_zone)
         raise ApiError(429, ErrorCode.COACH_QUOTA_EXCEEDED, message, resets_at=reset_time)
     await session.commit()
 

@@ -34,7 +34,7 @@ class LanguageModelTimeoutError(LanguageModelError):
 
 
 class LanguageModel(Protocol):
-    async def complete(
+    async def complete_chat(
         self,
         messages: Sequence[ChatMessage],
         response_type: type[BaseModel],
@@ -68,7 +68,7 @@ class OpenAiCompatibleModel:
         self._model_name = model_name
         self._client = create_openai_client(base_url, api_key)
 
-    async def complete(
+    async def complete_chat(
         self,
         messages: Sequence[ChatMessage],
         response_type: type[BaseModel],

@@ -19,7 +19,7 @@ class SpeechError(Exception):
 
 
 class SpeechSynthesizer(Protocol):
-    async def synthesize(self, text: str, language_tag: str) -> bytes | None:
+    async def synthesize_speech(self, text: str, language_tag: str) -> bytes | None:
         """Return WAV audio, or None without a voice for `language_tag`, or raise `SpeechError`."""
         ...
 
@@ -38,7 +38,7 @@ class OpenAiCompatibleSynthesizer:
         self._voices_by_language = voices_by_language
         self._timeout_seconds = timeout_seconds
 
-    async def synthesize(self, text: str, language_tag: str) -> bytes | None:
+    async def synthesize_speech(self, text: str, language_tag: str) -> bytes | None:
         voice = self._voices_by_language.get(language_tag)
         if voice is None:
             return None

@@ -26,7 +26,7 @@ class TranscriptionTimeoutError(TranscriptionError):
 
 
 class Transcriber(Protocol):
-    async def transcribe(self, wav: bytes, language_code: str, previous_text: str) -> str:
+    async def transcribe_audio(self, wav: bytes, language_code: str, previous_text: str) -> str:
         """Return the words in `wav`, which may be none, or raise `TranscriptionError`.
 
         `previous_text` is the line that the recording answers. It sets the topic and the script.
@@ -50,7 +50,7 @@ class OpenAiCompatibleTranscriber:
         self._model_name = model_name
         self._timeout_seconds = timeout_seconds
 
-    async def transcribe(self, wav: bytes, language_code: str, previous_text: str) -> str:
+    async def transcribe_audio(self, wav: bytes, language_code: str, previous_text: str) -> str:
         async with translate_request_errors(
             self._timeout_seconds, TranscriptionError, TranscriptionTimeoutError
         ):

@@ -1,7 +1,4 @@
-from typing import Literal
-
-from pairakeet.lessons.phrasebook_data import Gender
-from pairakeet.schemas import CamelModel
+from pairakeet.schemas import CamelModel, Gender, Level
 
 
 class Learner(CamelModel):
@@ -11,6 +8,6 @@ class Learner(CamelModel):
     base_lang: str
     partner_name: str | None = None
     variety: str | None = None
-    level: Literal["beginner", "intermediate", "advanced"] | None = None
+    level: Level | None = None
     speaker_gender: Gender | None = None
     partner_gender: Gender | None = None

@@ -84,7 +84,7 @@ async def request_lesson(model: LanguageModel, learner: Learner, user_data: str)
         ChatMessage(role="system", content=instructions),
         ChatMessage(role="user", content=user_data),
     ]
-    text = await model.complete(messages, ModelLesson, LESSON_TIMEOUT_SECONDS)
+    text = await model.complete_chat(messages, ModelLesson, LESSON_TIMEOUT_SECONDS)
     output = parse_json_reply(text, ModelLesson)
     if output is None:
         raise LanguageModelError("The reply is not a lesson")

@@ -7,12 +7,13 @@ from typing import Annotated, Literal, get_args
 from pydantic import BaseModel, ConfigDict, Field, StringConstraints, TypeAdapter
 from pydantic.alias_generators import to_camel
 
+from pairakeet.schemas import Gender
+
 PHRASEBOOK_PATHS = {
     path.stem: path for path in sorted((Path(__file__).parent / "phrasebook").glob("*.json"))
 }
 FALLBACK_LANGUAGE_TAG = "en"
 
-Gender = Literal["female", "male"]
 SpeechRegister = Literal["intimate", "casual", "neutral", "polite", "formal"]
 SituationId = Literal[
     "morning-night",

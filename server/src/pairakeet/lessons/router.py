@@ -4,7 +4,6 @@ from uuid import UUID
 from fastapi import APIRouter, Path, Query
 
 from pairakeet.auth.dependencies import CurrentUser
-from pairakeet.billing.service import get_entitlement
 from pairakeet.dependencies import AppServices, DbSession
 from pairakeet.languages import LanguageTag
 from pairakeet.lessons import service
@@ -46,8 +45,7 @@ async def create_own_lesson(
     services: AppServices,
 ) -> Lesson:
     """Have the model write a lesson, for one coach question. It can take up to 120 s."""
-    entitlement = await get_entitlement(session, user.id)
-    journey = await get_usable_journey(session, user.id, journey_id, entitlement.limits)
+    journey = await get_usable_journey(session, user.id, journey_id)
     return await service.add_own_lesson(session, services.language_model, user, journey, request)
 
 

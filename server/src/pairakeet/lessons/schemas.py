@@ -4,8 +4,8 @@ from uuid import UUID
 from pydantic import Field
 
 from pairakeet.lessons.dictionary_data import WordSetId
-from pairakeet.lessons.phrasebook_data import Gender, SituationId, SpeechRegister
-from pairakeet.schemas import CamelModel, NonBlankText, PhraseDetailText, PhraseText
+from pairakeet.lessons.phrasebook_data import SituationId, SpeechRegister
+from pairakeet.schemas import CamelModel, Gender, NonBlankText, PhraseDetailText, PhraseText
 
 QuestionText = Annotated[NonBlankText, Field(max_length=1000)]
 LessonOrigin = Literal["phrasebook", "model"]

@@ -26,7 +26,7 @@ from pairakeet.sync.models import Journey
 from pairakeet.users.models import User
 
 # Standard lessons cost no question, so this limit bounds the model calls that they cause.
-STANDARD_LESSON_RATE_LIMIT = RateLimit("standard-lesson", 30, timedelta(hours=1))
+STANDARD_LESSON_RATE_LIMIT = RateLimit("standard_lesson", 30, timedelta(hours=1))
 
 
 async def list_journey_lessons(

@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from pairakeet.auth.models import AuthSession
 from pairakeet.clock import get_now
-from pairakeet.i18n import translate
+from pairakeet.i18n import get_message
 from pairakeet.integrations.push import PushError, PushMessage
 from pairakeet.jobs.base import Job, JobContext
 from pairakeet.partner.models import Invite, PartnerItem
@@ -46,8 +46,8 @@ class SendItemPush(Job):
         return [
             PushMessage(
                 token=row.push_token,
-                title=row.sender_name or translate(row.ui_locale, "push.unnamedSender"),
-                body=translate(row.ui_locale, f"push.{row.type}"),
+                title=row.sender_name or get_message(row.ui_locale, "push.unnamedSender"),
+                body=get_message(row.ui_locale, f"push.{row.type}"),
                 data={"itemId": str(self.item_id)},
             )
             for row in rows

@@ -15,6 +15,7 @@ from pairakeet.partner.schemas import InviteInfo, LinkInfo, LinkState
 from pairakeet.realtime.events import Event, EventType, publish_event
 from pairakeet.sync.models import Journey
 from pairakeet.users.models import User
+from pairakeet.users.service import lock_user, lock_users
 
 INVITE_LIFETIME = timedelta(hours=48)
 
@@ -29,7 +30,7 @@ async def get_link_state(session: AsyncSession, user: User) -> LinkState:
 
 
 async def replace_invite(session: AsyncSession, user_id: UUID) -> None:
-    await _lock_users(session, user_id)
+    await lock_user(session, user_id)
     await _refuse_if_linked(session, user_id)
     await session.execute(delete(Invite).where(Invite.user_id == user_id))
     statement = (
@@ -51,8 +52,8 @@ async def redeem_invite(session: AsyncSession, user_id: UUID, typed_code: str) -
     if inviter_id == user_id:
         raise ApiError(409, ErrorCode.OWN_INVITE, "code belongs to the caller")
 
+    await lock_users(session, user_id, inviter_id)
     # While this request waited for the locks, another may have linked either user.
-    await _lock_users(session, user_id, inviter_id)
     await _refuse_if_linked(session, user_id)
     await _get_inviter_id(session, code)
 
@@ -84,16 +85,6 @@ async def _describe_link(session: AsyncSession, link: PartnerLink, user: User) -
         partner_target_lang=partner_target_lang,
         linked_at=link.linked_at,
         couple_streak=await get_couple_streak(session, [user, partner], link.linked_at),
-    )
-
-
-async def _lock_users(session: AsyncSession, *user_ids: UUID) -> None:
-    # The fixed order prevents a deadlock when two users enter each other's codes at once.
-    await session.execute(
-        select(User.id)
-        .where(User.id.in_(user_ids))
-        .order_by(User.id)
-        .with_for_update(key_share=True)
     )
 
 

@@ -1,4 +1,4 @@
-"""Creates items. Both functions are idempotent by the id that the app chose."""
+"""Creates items. A route calls `find_sent_item` first, so that a retry creates nothing."""
 
 from uuid import UUID
 

@@ -62,7 +62,7 @@ async def assign_recipient(
     return recording
 
 
-async def list_recordings_to_erase(session: AsyncSession, user_id: UUID) -> list[UUID]:
+async def list_recordings_to_delete(session: AsyncSession, user_id: UUID) -> list[UUID]:
     """Return the ids of the user's recordings, except those delivered to a partner."""
     is_undelivered = and_(Recording.sender_id == user_id, Recording.recipient_id.is_(None))
     return list(

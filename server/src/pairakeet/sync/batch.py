@@ -82,8 +82,12 @@ async def load_batch(
     limits: PlanLimits,
     operations: Sequence[Operation],
 ) -> Batch:
-    ids = [each.entity_id for each in operations if isinstance(each, EntityOperation)]
-    ids += [each.fields.phrase_id for each in operations if isinstance(each, CreateReview)]
+    ids = []
+    for operation in operations:
+        if isinstance(operation, EntityOperation):
+            ids.append(operation.entity_id)
+        if isinstance(operation, CreateReview):
+            ids.append(operation.fields.phrase_id)
     parameters = {"ids": ids, "user_id": user.id}
     phrases = await session.scalars(SELECT_PHRASES, parameters)
     deleted_phrase_ids = await session.scalars(SELECT_DELETED_PHRASE_IDS, parameters)

@@ -11,6 +11,8 @@ from pairakeet.schemas import (
     CalendarDate,
     CamelModel,
     Count,
+    Gender,
+    Level,
     NonBlankText,
     PersonName,
     PhraseDetailText,
@@ -22,7 +24,6 @@ from pairakeet.schemas import (
 JourneyName = Annotated[NonBlankText, Field(max_length=40)]
 DailyGoal = Literal[5, 10, 20]
 JourneyStatus = Literal["active", "archived"]
-Gender = Literal["female", "male"]
 PhraseSource = Literal["coach", "partner", "manual", "dictionary"]
 Tags = Annotated[list[Annotated[NonBlankText, Field(max_length=40)]], Field(max_length=20)]
 
@@ -30,7 +31,7 @@ Tags = Annotated[list[Annotated[NonBlankText, Field(max_length=40)]], Field(max_
 class OptionalJourneyFields(CamelModel):
     partner_name: PersonName | None = None
     variety: Annotated[Text, Field(max_length=100)] | None = None
-    level: Literal["beginner", "intermediate", "advanced"] | None = None
+    level: Level | None = None
     speaker_gender: Gender | None = None
     partner_gender: Gender | None = None
     kept_at: Timestamp | None = None

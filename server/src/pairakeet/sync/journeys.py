@@ -7,6 +7,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pairakeet.billing.schemas import PlanLimits
+from pairakeet.billing.service import get_entitlement
 from pairakeet.errors import ApiError, ErrorCode
 from pairakeet.schemas import EARLIEST_TIME
 from pairakeet.sync.models import Journey
@@ -32,13 +33,18 @@ async def load_journeys(session: AsyncSession, user_id: UUID) -> dict[UUID, Jour
     return {journey.id: journey for journey in journeys}
 
 
-async def get_usable_journey(
-    session: AsyncSession, user_id: UUID, journey_id: UUID, limits: PlanLimits
-) -> Journey:
-    journeys = await load_journeys(session, user_id)
-    if journey_id not in journeys:
+async def get_owned_journey(session: AsyncSession, user_id: UUID, journey_id: UUID) -> Journey:
+    journey = await session.get(Journey, journey_id)
+    if journey is None or journey.user_id != user_id:
         raise ApiError(404, ErrorCode.NOT_FOUND, f"Journey {journey_id} does not exist")
-    if is_journey_read_only(journeys[journey_id], journeys.values(), limits):
+    return journey
+
+
+async def get_usable_journey(session: AsyncSession, user_id: UUID, journey_id: UUID) -> Journey:
+    journeys = await load_journeys(session, user_id)
+    journey = await get_owned_journey(session, user_id, journey_id)
+    limits = (await get_entitlement(session, user_id)).limits
+    if is_journey_read_only(journey, journeys.values(), limits):
         message = f"Journey {journey_id} is archived or beyond the plan's limit"
         raise ApiError(403, ErrorCode.JOURNEY_READ_ONLY, message)
-    return journeys[journey_id]
+    return journey

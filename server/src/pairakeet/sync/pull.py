@@ -7,6 +7,7 @@ from sqlalchemy import Executable, bindparam, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pairakeet.database import list_row_dicts
+from pairakeet.schemas import MAX_SAFE_INTEGER
 from pairakeet.sync.models import (
     Journey,
     LessonProgress,
@@ -15,7 +16,7 @@ from pairakeet.sync.models import (
     PracticeSession,
     SyncedRow,
 )
-from pairakeet.sync.schemas import MAX_CURSOR, SyncChanges
+from pairakeet.sync.schemas import SyncChanges
 from pairakeet.users.models import User
 
 PAGE_SIZE = 2000
@@ -54,7 +55,7 @@ async def pull_changes(session: AsyncSession, user: User, cursor: int) -> Change
     changes = SyncChanges.model_validate(
         {
             # Journeys are few and not paged, so a row never arrives before its journey.
-            "journeys": await read_rows(Journey, MAX_CURSOR),
+            "journeys": await read_rows(Journey, MAX_SAFE_INTEGER),
             "phrases": await read_rows(Phrase, page_end),
             "deleted_phrase_ids": [row["id"] for row in await read_rows(PhraseTombstone, page_end)],
             "sessions": await read_rows(PracticeSession, page_end),

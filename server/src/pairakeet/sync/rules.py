@@ -79,14 +79,12 @@ def _create_journey(batch: Batch, operation: CreateJourney) -> None:
 
 def _update_journey(batch: Batch, operation: UpdateJourney) -> None:
     journey = _get_journey(batch, operation.entity_id)
-    _begin_edit(batch, journey, operation)
+    _check_edit_conflict(batch, journey, operation)
     edit = operation.fields
-    if "status" in edit.model_fields_set and (journey.status, edit.status) == (
-        "archived",
-        "active",
-    ):
+    is_activation = "status" in edit.model_fields_set and edit.status == "active"
+    if is_activation and journey.status == "archived":
         _check_journey_limit(batch)
-    _finish_edit(batch, journey, edit)
+    _apply_edit(batch, journey, edit)
 
 
 def _create_phrase(batch: Batch, operation: CreatePhrase) -> None:
@@ -119,8 +117,8 @@ def _update_phrase(batch: Batch, operation: UpdatePhrase) -> None:
     if operation.entity_id in batch.deleted_phrase_ids:
         raise RefusalError(ErrorCode.PHRASE_DELETED, "conflict")
     phrase = _get_phrase(batch, operation.entity_id)
-    _begin_edit(batch, phrase, operation)
-    _finish_edit(batch, phrase, operation.fields)
+    _check_edit_conflict(batch, phrase, operation)
+    _apply_edit(batch, phrase, operation.fields)
 
 
 def _delete_phrase(batch: Batch, operation: DeletePhrase) -> None:
@@ -191,7 +189,7 @@ def _add_editable_row(batch: Batch, row: EditableRow) -> None:
     batch.add_row(row)
 
 
-def _begin_edit(batch: Batch, row: EditableRow, operation: UpdateOperation) -> None:
+def _check_edit_conflict(batch: Batch, row: EditableRow, operation: UpdateOperation) -> None:
     # Marked even if the edit is refused, so that the device gets the server's copy back.
     batch.mark_changed(row)
     is_current = operation.base_updated_at == row.updated_at
@@ -199,7 +197,7 @@ def _begin_edit(batch: Batch, row: EditableRow, operation: UpdateOperation) -> N
         raise RefusalError(ErrorCode.EDIT_CONFLICT, "conflict")
 
 
-def _finish_edit(batch: Batch, row: EditableRow, edit: CamelModel) -> None:
+def _apply_edit(batch: Batch, row: EditableRow, edit: CamelModel) -> None:
     for field_name in edit.model_fields_set:
         setattr(row, field_name, getattr(edit, field_name))
     # Two edits never share an `updated_at`, whatever the server's clock does.

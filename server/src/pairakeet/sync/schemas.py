@@ -12,7 +12,7 @@ from pydantic import (
 
 from pairakeet.billing.schemas import Entitlement
 from pairakeet.errors import ErrorCode
-from pairakeet.schemas import CamelModel, Timestamp
+from pairakeet.schemas import MAX_SAFE_INTEGER, CamelModel, Timestamp
 from pairakeet.sync.entities import (
     JourneyEdit,
     JourneyFields,
@@ -28,8 +28,6 @@ from pairakeet.sync.entities import (
 )
 
 MAX_OPERATION_COUNT = 500
-# The largest integer that JavaScript holds exactly.
-MAX_CURSOR = 2**53 - 1
 
 
 class Operation(CamelModel):
@@ -122,7 +120,7 @@ SyncOperation = Annotated[
 
 class SyncRequest(CamelModel):
     device_id: UUID
-    cursor: Annotated[int, Field(ge=0, le=MAX_CURSOR)]
+    cursor: Annotated[int, Field(ge=0, le=MAX_SAFE_INTEGER)]
     """0 at first, then the `cursor` of the last response."""
     operations: Annotated[list[SyncOperation], Field(max_length=MAX_OPERATION_COUNT)]
 

@@ -1,4 +1,4 @@
-"""Everything that the server stores for one user, as one JSON document."""
+"""A user's profile and everything that they wrote or received, as one JSON document."""
 
 from typing import Any
 from uuid import UUID

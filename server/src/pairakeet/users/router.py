@@ -7,7 +7,7 @@ from pairakeet.partner.links import end_link
 from pairakeet.partner.queries import publish_to_couple
 from pairakeet.realtime.events import Event, EventType, publish_event
 from pairakeet.recordings.jobs import DeleteRecordings
-from pairakeet.recordings.service import list_recordings_to_erase
+from pairakeet.recordings.service import list_recordings_to_delete
 from pairakeet.users.export import AccountExport, build_account_export
 from pairakeet.users.schemas import PushTokenUpdate, UserProfile, UserUpdate
 from pairakeet.users.service import delete_user, lock_user
@@ -50,7 +50,7 @@ async def delete_account(
     """Delete everything of the user's, except the items delivered to a partner."""
     await lock_user(session, user.id)
     await end_link(session, user.id)
-    job = DeleteRecordings(recording_ids=await list_recordings_to_erase(session, user.id))
+    job = DeleteRecordings(recording_ids=await list_recordings_to_delete(session, user.id))
     await delete_user(session, user)
     await publish_event(session, user.id, Event(type=EventType.SESSION_REVOKED))
     background_tasks.add_task(services.job_queue.enqueue_job, job)

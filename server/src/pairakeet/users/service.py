@@ -27,6 +27,16 @@ async def lock_user(session: AsyncSession, user_id: UUID) -> User:
     return user
 
 
+async def lock_users(session: AsyncSession, *user_ids: UUID) -> None:
+    """Take the lock of `lock_user` on each user, in an order that prevents a deadlock."""
+    await session.execute(
+        select(User.id)
+        .where(User.id.in_(user_ids))
+        .order_by(User.id)
+        .with_for_update(key_share=True)
+    )
+
+
 async def delete_user(session: AsyncSession, user: User) -> None:
     """Delete the user's row. Foreign keys cascade to everything that they own."""
     await session.execute(delete(EmailCode).where(EmailCode.email == user.email))

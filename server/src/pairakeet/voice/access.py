@@ -17,7 +17,7 @@ from pairakeet.users.models import User
 from pairakeet.voice.quota import get_remaining_seconds
 
 # Openings and failed turns cost no minutes, so this limit bounds the upstream calls they cause.
-TURN_RATE_LIMIT = RateLimit("voice-turn", 400, timedelta(hours=1))
+TURN_RATE_LIMIT = RateLimit("voice_turn", 400, timedelta(hours=1))
 
 
 async def claim_conversation(session: AsyncSession, user_id: UUID, conversation_id: UUID) -> None:

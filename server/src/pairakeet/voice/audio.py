@@ -44,7 +44,7 @@ async def synthesize_line(
 ) -> str | None:
     """Return `text` as base64 MP3, or None when the device's voice has to read it."""
     try:
-        wav = await synthesizer.synthesize(text, language_tag)
+        wav = await synthesizer.synthesize_speech(text, language_tag)
         return None if wav is None else await asyncio.to_thread(_compress_speech, wav)
     except (SpeechError, InvalidAudioError, AudioTooLongError) as error:
         logger.warning("speech_synthesis_failed", reason=str(error))

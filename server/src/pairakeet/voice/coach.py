@@ -80,7 +80,7 @@ class ModelVoiceCoach:
             ChatMessage(role="system", content=build_instructions(learner, scenario)),
             ChatMessage(role="user", content=format_user_data(learner, transcript=entries)),
         ]
-        text = await self.model.complete(messages, ModelTurn, TURN_TIMEOUT_SECONDS)
+        text = await self.model.complete_chat(messages, ModelTurn, TURN_TIMEOUT_SECONDS)
         output = parse_json_reply(text, ModelTurn)
         if output is None:
             raise LanguageModelError("The reply is malformed JSON")

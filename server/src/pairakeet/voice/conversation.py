@@ -8,7 +8,6 @@ from uuid import UUID, uuid4
 import structlog
 
 from pairakeet.auth.sessions import Caller
-from pairakeet.billing.service import get_entitlement
 from pairakeet.database import Database
 from pairakeet.errors import ApiError, ErrorCode
 from pairakeet.integrations.language_model import LanguageModelError, LanguageModelTimeoutError
@@ -68,7 +67,7 @@ class Conversation:
     transcript: list[TranscriptEntry]
     is_finished: bool = False
 
-    async def open(self) -> None:
+    async def open_scene(self) -> None:
         """Report readiness and, unless the conversation resumes, say the opening line."""
         async with self.database.create_session() as session:
             remaining_seconds = await get_remaining_seconds(session, self.caller.user)
@@ -87,7 +86,7 @@ class Conversation:
             await admit_turn(session, self.caller, self.id)
         try:
             audio = await asyncio.to_thread(decode_utterance, recording)
-            text = await self._transcribe(audio)
+            text = await self._transcribe_audio(audio)
             await self.send_message(VoiceHeardMessage(type="heard", text=text))
             entry = TranscriptEntry(speaker="learner", text=text)
             await self._send_turn([*self.transcript, entry], charged_audio=audio)
@@ -95,8 +94,8 @@ class Conversation:
             code = report_turn_error(error)
             await self.send_message(VoiceTurnFailedMessage(type="turn_failed", code=code))
 
-    async def _transcribe(self, audio: DecodedAudio) -> str:
-        text = await self.voice.transcriber.transcribe(
+    async def _transcribe_audio(self, audio: DecodedAudio) -> str:
+        text = await self.voice.transcriber.transcribe_audio(
             encode_wav(audio), self.transcription_code, self.transcript[-1].text
         )
         text = text.replace("\x00", "")[:MAX_UTTERANCE_LENGTH]
@@ -143,8 +142,7 @@ async def create_conversation(
     async with services.database.create_session.begin() as session:
         await claim_conversation(session, caller.user.id, conversation_id)
         await admit_turn(session, caller, conversation_id)
-        limits = (await get_entitlement(session, caller.user.id)).limits
-        journey = await get_usable_journey(session, caller.user.id, start.journey_id, limits)
+        journey = await get_usable_journey(session, caller.user.id, start.journey_id)
         transcription_code = services.voice.get_transcription_code(journey.target_lang)
         if transcription_code is None:
             message = f"No conversation is possible in {journey.target_lang}"

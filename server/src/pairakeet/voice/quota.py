@@ -1,23 +1,20 @@
 """The daily quota of speaking time. A day follows the user's time zone."""
 
-from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pairakeet.billing.models import UsageCounter
 from pairakeet.billing.service import get_entitlement
+from pairakeet.billing.usage import get_remaining_usage
 from pairakeet.clock import get_local_date
 from pairakeet.users.models import User
 
 
 async def get_remaining_seconds(session: AsyncSession, user: User) -> int:
     limits = (await get_entitlement(session, user.id)).limits
-    used_seconds = await session.scalar(
-        select(UsageCounter.voice_seconds).filter_by(
-            user_id=user.id, date=get_local_date(user.time_zone)
-        )
+    return await get_remaining_usage(
+        session, user, UsageCounter.voice_seconds, limits.voice_seconds_per_day
     )
-    return max(0, limits.voice_seconds_per_day - (used_seconds or 0))
 
 
 async def charge_utterance(session: AsyncSession, user: User, duration_seconds: float) -> None:

@@ -6,7 +6,7 @@ from fastapi import APIRouter, Query, WebSocket, WebSocketDisconnect
 from pydantic import ValidationError
 
 from pairakeet.auth.dependencies import UNAUTHORIZED_CLOSE_CODE, CurrentUser, SocketCaller
-from pairakeet.coach.quota import get_reset_time
+from pairakeet.clock import get_next_midnight
 from pairakeet.dependencies import AppServices, DbSession
 from pairakeet.errors import ApiError, ErrorCode
 from pairakeet.languages import LanguageTag
@@ -44,7 +44,7 @@ async def get_voice_status(
         is_configured=voice is not None,
         is_language_supported=bool(voice and voice.get_transcription_code(target_lang)),
         remaining_seconds=await get_remaining_seconds(session, user),
-        resets_at=get_reset_time(user.time_zone),
+        resets_at=get_next_midnight(user.time_zone),
         scenarios=[
             VoiceScenario(situation_id=situation_id, characters=list(scenario.characters))
             for situation_id, scenario in SCENARIOS.items()
@@ -99,7 +99,7 @@ async def _run_conversation(
 
 
 async def _take_turns(conversation: Conversation, recordings: asyncio.Queue[bytes]) -> None:
-    await conversation.open()
+    await conversation.open_scene()
     while not conversation.is_finished:
         await conversation.answer_utterance(await recordings.get())
 

@@ -1,5 +1,7 @@
 """The device and the time of an operation's outcome, by which old outcomes are deleted"""
 
+from typing import Any
+
 import sqlalchemy as sa
 from alembic import op
 
@@ -11,7 +13,7 @@ UNKNOWN_DEVICE_ID = "00000000-0000-0000-0000-000000000000"
 
 
 def upgrade() -> None:
-    columns = [
+    columns: list[sa.Column[Any]] = [
         sa.Column("device_id", sa.Uuid(), nullable=False, server_default=UNKNOWN_DEVICE_ID),
         sa.Column(
             "created_at", sa.DateTime(timezone=True), nullable=False, server_default=sa.func.now()
