@@ -1,3 +1,4 @@
+import gc
 import secrets
 from datetime import timedelta
 
@@ -140,3 +141,8 @@ async def model_server(services, monkeypatch, tmp_path):
 async def journey_id(account):
     """A Japanese journey of `account`, with English as its base language."""
     return await account.create_journey()
+
+
+def pytest_collection_finish():
+    # What the imports allocated lives forever. Unfrozen, each full collection would walk all of it.
+    gc.freeze()
