@@ -143,6 +143,7 @@ test(
     await checkScreen(phone, 'log-refused-change');
     await press(phone, /1 change needs your attention/);
     await expect(getText(phone, 'hugs and kisses')).toBeVisible();
+    await expect(getText(phone, 'Version from the other device')).toBeVisible();
     await checkScreen(phone, 'unsynced-conflict');
     await press(phone, 'Keep mine');
     await expect(getText(phone, 'All synced')).toBeVisible();

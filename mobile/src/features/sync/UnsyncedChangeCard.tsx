@@ -10,14 +10,15 @@ import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { OPTIONAL_PHRASE_FIELDS, REQUIRED_PHRASE_FIELDS } from '@/domain/phrases';
 import { getErrorCodeMessage } from '@/i18n/errorMessages';
-import { useAccount, useAccountState } from '@/providers/accountContext';
+import { useAccount } from '@/providers/accountContext';
 import {
   discardUnsyncedChanges,
   retryUnsyncedChanges,
   type UnsyncedChange,
 } from '@/sync/unsyncedChanges';
-import { usePhrase } from '@/features/phrases/queries';
-import type { Operation } from '@/storage/operations';
+import { useLocalQuery } from '@/providers/queries';
+import { getJourney } from '@/storage/journeys';
+import { getPhrase } from '@/storage/phraseQueries';
 
 const TEXT_FIELDS: string[] = [
   ...REQUIRED_PHRASE_FIELDS,
@@ -51,14 +52,18 @@ function VersionBox({ title, fields }: VersionBoxProps): ReactNode {
   );
 }
 
-/** What "Keep mine" would replace: the current values of the fields that `operation` edits. */
-function OtherVersion({ operation }: { operation: Operation }): ReactNode {
+/** What "Keep mine" would replace: the current values of the fields that `change` edits. */
+function OtherVersion({ change: { id, operation } }: { change: UnsyncedChange }): ReactNode {
   const { t } = useTranslation();
-  const phrase = usePhrase(operation.entityId).data;
-  const journey = useAccountState().journeys.find(({ id }) => id === operation.entityId);
-  const fields = Object.entries(phrase ?? journey ?? {}).filter(
-    ([name]) => name in operation.fields,
+  const { data: row } = useLocalQuery(
+    ['otherVersion', id],
+    ['phrases', 'journeys'],
+    async (reader) =>
+      operation.entity === 'journey'
+        ? getJourney(reader, operation.entityId)
+        : getPhrase(reader, operation.entityId),
   );
+  const fields = Object.entries(row ?? {}).filter(([name]) => name in operation.fields);
   return <VersionBox title={t('sync.otherVersion')} fields={fields} />;
 }
 
@@ -78,7 +83,7 @@ export function UnsyncedChangeCard({ change }: { change: UnsyncedChange }): Reac
         message={getErrorCodeMessage(change.code)}
       />
       <VersionBox title={t('sync.yourVersion')} fields={Object.entries(change.operation.fields)} />
-      {isConflict && <OtherVersion operation={change.operation} />}
+      {isConflict && <OtherVersion change={change} />}
       {change.dependentCount > 0 && (
         <Text variant="small" color="muted">
           {t('sync.dependents', { count: change.dependentCount })}
