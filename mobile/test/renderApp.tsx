@@ -20,6 +20,8 @@ const JOURNEY = {
   dailyGoalMin: 10,
 };
 
+const DOUBLE_TAP_TIMEOUT_MS = 300;
+
 let activeServices;
 
 afterEach(async () => {
@@ -107,6 +109,13 @@ export async function advanceTime(milliseconds) {
 export async function press(name, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name }));
   await advanceTime(10);
+}
+
+/** Presses a button that ignores taps just after it appears. */
+export async function pressGuarded(name) {
+  await screen.findByRole('button', { name });
+  await advanceTime(DOUBLE_TAP_TIMEOUT_MS);
+  await press(name);
 }
 
 export async function typeText(label, text) {

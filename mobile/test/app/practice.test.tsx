@@ -8,7 +8,7 @@ import { listAllPhrases } from '@/storage/phraseQueries';
 import { getJourneyStats } from '@/storage/progress';
 import { recordReview } from '@/storage/reviews';
 import { lightColors } from '@/theme/tokens';
-import { advanceTime, getStore, press, renderApp, typeText } from '@test/renderApp';
+import { advanceTime, getStore, press, pressGuarded, renderApp, typeText } from '@test/renderApp';
 import { playSession } from '@test/testStore';
 
 jest.mock('expo-haptics', () => ({
@@ -16,7 +16,6 @@ jest.mock('expo-haptics', () => ({
   notificationAsync: jest.fn(async () => undefined),
 }));
 
-const DOUBLE_TAP_TIMEOUT_MS = 300;
 const PHRASES = [
   { target: 'おやすみ', romanization: 'oyasumi', meaning: 'Goodnight' },
   { target: '大好き', romanization: 'daisuki', meaning: 'I love you' },
@@ -29,13 +28,6 @@ async function openGame(name, options = {}) {
   const app = await renderApp({ url: '/practice', phrases: ONE_PHRASE, ...options });
   await press(new RegExp(`^${name}`));
   return app;
-}
-
-/** Presses a button that ignores taps just after it appears. */
-async function pressGuarded(name) {
-  await screen.findByRole('button', { name });
-  await advanceTime(DOUBLE_TAP_TIMEOUT_MS);
-  await press(name);
 }
 
 async function gradeCard(grade) {

@@ -91,7 +91,7 @@ async function holdTalkButton(durationMs = 1000) {
   await advanceTime(durationMs);
 }
 
-async function speak(durationMs = 1000) {
+async function recordUtterance(durationMs = 1000) {
   await holdTalkButton(durationMs);
   await fireOnTalkButton('onResponderRelease');
 }
@@ -194,7 +194,7 @@ describe('a recording', () => {
   test('is not sent when the tap is too short', async () => {
     const { countRecordings } = await startConversation();
 
-    await speak(100);
+    await recordUtterance(100);
 
     expect(screen.getByText(/too short/)).toBeVisible();
     expect(countRecordings()).toBe(0);
@@ -265,7 +265,7 @@ describe('a recording', () => {
 
   test('of silence is explained, and not offered for sending again', async () => {
     const { receive } = await startConversation();
-    await speak();
+    await recordUtterance();
 
     await receive({ type: 'turn_failed', code: 'voice_no_speech' });
 
@@ -275,7 +275,7 @@ describe('a recording', () => {
 
   test('can be sent again after an upstream timeout', async () => {
     const { receive, countRecordings } = await startConversation();
-    await speak();
+    await recordUtterance();
     await receive({ type: 'turn_failed', code: 'voice_timeout' });
 
     await press('Send again');
@@ -287,7 +287,7 @@ describe('a recording', () => {
 describe('the connection', () => {
   test('resumes with the transcript when the device is online again', async () => {
     const { receive, setOnline, acceptSocket, getStartMessage } = await startConversation();
-    await speak();
+    await recordUtterance();
     await receive({ type: 'heard', text: HINT.target });
     await receive(buildTurnMessage(REPLY));
 
@@ -316,7 +316,7 @@ describe('the connection', () => {
 
   test('counts as lost when an answer never comes', async () => {
     await startConversation();
-    await speak();
+    await recordUtterance();
 
     await advanceTime(65_000);
 
@@ -334,7 +334,7 @@ describe('the connection', () => {
 
   test('gives way to the summary after the final line', async () => {
     const { receive } = await startConversation();
-    await speak();
+    await recordUtterance();
     await receive({ type: 'heard', text: HINT.target });
     await receive(buildTurnMessage(REPLY, { isFinal: true }));
 

@@ -12,15 +12,18 @@ export function useClockRefresh(): void {
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout>;
     function scheduleRefresh(): void {
-      timer = setTimeout(refresh, MILLISECONDS_PER_MINUTE - (Date.now() % MILLISECONDS_PER_MINUTE));
+      timer = setTimeout(
+        refreshQueries,
+        MILLISECONDS_PER_MINUTE - (Date.now() % MILLISECONDS_PER_MINUTE),
+      );
     }
-    function refresh(): void {
+    function refreshQueries(): void {
       clearTimeout(timer);
       invalidateTables(queryClient, new Set(['phrases', 'sessions']));
       scheduleRefresh();
     }
     scheduleRefresh();
-    const unsubscribe = focusManager.subscribe(refresh);
+    const unsubscribe = focusManager.subscribe(refreshQueries);
     return () => {
       clearTimeout(timer);
       unsubscribe();
