@@ -1,6 +1,7 @@
 import { getCalendars } from 'expo-localization';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
+import { changeItem } from '@/features/partner/mailbox/mailboxSync';
 import { i18n } from '@/i18n';
 import { setDocument } from '@/storage/documents';
 import { openLocalStore } from '@/storage/openLocalStore';
@@ -256,6 +257,17 @@ describe('sign-out', () => {
     const app = await signOutOfflineWithNewPhrase();
 
     expect(await countLocalPhrases(app)).toBe(2);
+  });
+
+  test('a challenge result that could not be sent keeps the data on the device', async () => {
+    const app = await renderSettings();
+    await app.setOnline(false);
+    const { account } = useAccountStore.getState();
+    await act(() => changeItem(account, 'challenge-id', { kind: 'result', correctCount: 3 }));
+
+    await signOut(/^1 change hasn't synced/);
+
+    expect(await countLocalPhrases(app)).toBe(1);
   });
 
   test('a session left offline is revoked once, when the connection returns', async () => {

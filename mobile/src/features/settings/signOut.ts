@@ -1,6 +1,7 @@
 import { createApiClient } from '@/api/apiClient';
 import { deleteSession } from '@/api/generated';
 import { closeAccount } from '@/features/account/accountLifecycle';
+import { countPendingItemActions } from '@/features/partner/mailbox/mailboxSync';
 import type { AppServices } from '@/services/appServices';
 import type { SecureStorage } from '@/services/secureStorage';
 import type { Reader } from '@/storage/localStore';
@@ -40,7 +41,9 @@ export async function revokePendingSessions({ apiUrl, secureStorage }: AppServic
 
 /** The writes that exist only on this device: still queued, or refused by the server. */
 export async function countUnsyncedWrites(reader: Reader): Promise<number> {
-  return (await countQueuedOperations(reader)) + (await listUnsyncedChanges(reader)).length;
+  const queuedCount = await countQueuedOperations(reader);
+  const refusedCount = (await listUnsyncedChanges(reader)).length;
+  return queuedCount + refusedCount + (await countPendingItemActions(reader));
 }
 
 /** Removes the account's local data, unless it holds unsynced writes. Needs no network. */

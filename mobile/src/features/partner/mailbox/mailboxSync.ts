@@ -51,6 +51,11 @@ export async function readMailbox(reader: Reader, name: MailboxName): Promise<It
   return mailbox && applyPendingActions(mailbox);
 }
 
+/** The reads, removals and challenge results that have not reached the server. */
+export async function countPendingItemActions(reader: Reader): Promise<number> {
+  return (await getCachedMailbox(reader, 'inbox'))?.pendingActions.length ?? 0;
+}
+
 /** Resolves to null where the server no longer has the item. */
 async function ignoreNotFound<Result>(request: Promise<Result>): Promise<Result | null> {
   try {
