@@ -96,11 +96,7 @@ export async function getPhraseCounts(reader: Reader, journeyId: string): Promis
 }
 
 /** Phrases that are due now, the longest overdue first. */
-function listDuePhrases(
-  reader: Reader,
-  journeyId: string,
-  limit: number,
-): Promise<Phrase[]> {
+function listDuePhrases(reader: Reader, journeyId: string, limit: number): Promise<Phrase[]> {
   const clauses = 'WHERE journeyId = ? AND dueAt <= ? ORDER BY dueAt LIMIT ?';
   return selectRows(reader, 'phrases', clauses, [journeyId, reader.getNow().toISOString(), limit]);
 }
